@@ -1,0 +1,46 @@
+import type {
+  InferenceSession,
+  Tensor as OnnxTensor,
+  TensorConstructor,
+} from 'onnxruntime-common'
+import type { InferenceRuntime, TensorData } from './inferenceRuntime'
+
+/** The parts of ONNX Runtime that differ between the phone, Node and the web. */
+export interface OnnxBackend {
+  Tensor: TensorConstructor
+  createSession(graphName: string): Promise<InferenceSession>
+}
+
+/** Returns a `runGraph` that keeps one session per graph. */
+export function createGraphRunner(
+  backend: OnnxBackend
+): InferenceRuntime['runGraph'] {
+  const sessions = new Map<string, Promise<InferenceSession>>()
+
+  function getSession(graphName: string): Promise<InferenceSession> {
+    let session = sessions.get(graphName)
+    if (!session) {
+      session = backend.createSession(graphName)
+      sessions.set(graphName, session)
+      session.catch(() => sessions.delete(graphName))
+    }
+    return session
+  }
+
+  return async (graphName, inputs) => {
+    const session = await getSession(graphName)
+    const feeds: Record<string, OnnxTensor> = {}
+    for (const [name, { data, dims }] of Object.entries(inputs)) {
+      // onnxruntime-react-native ignores byteOffset.
+      const alignedData = data.byteOffset === 0 ? data : data.slice()
+      feeds[name] = new backend.Tensor(alignedData as Float32Array, dims)
+    }
+    const outputs = await session.run(feeds)
+    return Object.fromEntries(
+      Object.entries(outputs).map(([name, { data, dims }]) => [
+        name,
+        { data: data as TensorData, dims },
+      ])
+    )
+  }
+}
