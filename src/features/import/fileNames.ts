@@ -1,0 +1,11 @@
+const EXTENSION_PATTERN = /\.[a-z0-9]{0,4}[a-z][a-z0-9]?$/i
+
+/** Returns `name` without its extension; empty when the file has no name. */
+export function getTitleFromFileName(name: string | null): string {
+  return (name ?? '').replace(EXTENSION_PATTERN, '').trim()
+}
+
+/** Keeps only the extension, which some system decoders use as a hint. */
+export function getSourceFileName(name: string | null): string {
+  return `source${EXTENSION_PATTERN.exec(name ?? '')?.[0].toLowerCase() ?? ''}`
+}

@@ -1,0 +1,140 @@
+import type { StoreApi } from 'zustand/vanilla'
+import { createPersistedStore } from '@/features/storage/persistedStore'
+import type {
+  Ownership,
+  ProductResult,
+  PurchaseOutcome,
+  RestoreOutcome,
+} from '@/services/billing'
+import type { Services } from '@/services/services'
+import {
+  entitlementSchema,
+  FREE_ENTITLEMENT,
+  type Entitlement,
+} from './entitlement'
+
+const OWNERSHIP_BY_OUTCOME: Partial<Record<RestoreOutcome, Ownership>> = {
+  ok: 'owned',
+  pending: 'pending',
+  not_owned: 'not_owned',
+}
+
+export interface Premium {
+  store: StoreApi<Entitlement>
+  load(): Promise<void>
+  /** Follows the store, if the user owns Premium or has begun a purchase. */
+  start(): void
+  stop(): void
+  getProduct(): Promise<ProductResult>
+  /** A second call joins the purchase that is under way. */
+  buy(): Promise<PurchaseOutcome>
+  restore(): Promise<RestoreOutcome>
+  countRecordings(recordingIds: string[]): Promise<void>
+}
+
+export function createPremium({
+  keyValueStorage,
+  billing,
+  appLifecycle,
+  haptics,
+}: Pick<
+  Services,
+  'keyValueStorage' | 'billing' | 'appLifecycle' | 'haptics'
+>): Premium {
+  const { store, load, update } = createPersistedStore(
+    keyValueStorage,
+    'entitlement',
+    entitlementSchema,
+    FREE_ENTITLEMENT
+  )
+  let unsubscribeFromBilling: (() => void) | undefined
+  let unsubscribeFromLifecycle: (() => void) | undefined
+  let activePurchase: Promise<PurchaseOutcome> | undefined
+
+  async function applyOwnership(ownership: Ownership): Promise<void> {
+    const isOwned = ownership === 'owned'
+    await update(({ purchasedAt }) => ({
+      premium: isOwned,
+      purchasedAt: isOwned ? (purchasedAt ?? new Date().toISOString()) : null,
+      openPurchase: ownership === 'pending' ? 'pending' : null,
+    }))
+  }
+
+  function subscribeToBilling(): void {
+    unsubscribeFromBilling ??= billing.subscribeToOwnership((ownership) => {
+      // After a failed write, the next refresh reports the ownership again.
+      applyOwnership(ownership).catch(() => undefined)
+    })
+  }
+
+  async function refreshOwnership(): Promise<void> {
+    const entitlement = store.getState()
+    if (activePurchase) return
+    if (!entitlement.premium && !entitlement.openPurchase) return
+    subscribeToBilling()
+    const ownership = await billing.getOwnership()
+    const isOutdated =
+      activePurchase !== undefined ||
+      store.getState().premium !== entitlement.premium
+    if (ownership === 'unavailable' || isOutdated) return
+    await applyOwnership(ownership).catch(() => undefined)
+  }
+
+  async function applyOutcome(outcome: RestoreOutcome): Promise<void> {
+    const ownership = OWNERSHIP_BY_OUTCOME[outcome]
+    if (!ownership) return
+    await applyOwnership(ownership)
+    if (ownership === 'owned') haptics.playSuccess()
+    if (ownership !== 'not_owned') subscribeToBilling()
+  }
+
+  async function runPurchase(): Promise<PurchaseOutcome> {
+    // Stored first, so that a launch after a crash in mid-purchase asks the store.
+    const { openPurchase } = store.getState()
+    await update(() => ({ openPurchase: openPurchase ?? 'started' }))
+    const outcome = await billing.buy()
+    if (outcome === 'cancelled') await update(() => ({ openPurchase }))
+    await applyOutcome(outcome)
+    return outcome
+  }
+
+  return {
+    store,
+    load,
+
+    start() {
+      void refreshOwnership()
+      unsubscribeFromLifecycle = appLifecycle.subscribe((isInForeground) => {
+        if (isInForeground) void refreshOwnership()
+      })
+    },
+
+    stop() {
+      unsubscribeFromLifecycle?.()
+      unsubscribeFromBilling?.()
+      unsubscribeFromBilling = undefined
+    },
+
+    getProduct: () => billing.getProduct(),
+
+    buy() {
+      activePurchase ??= runPurchase().finally(() => {
+        activePurchase = undefined
+      })
+      return activePurchase
+    },
+
+    async restore() {
+      const outcome = await billing.restore()
+      await applyOutcome(outcome)
+      return outcome
+    },
+
+    countRecordings: (recordingIds) =>
+      update(({ countedRecordingIds }) => ({
+        countedRecordingIds: [
+          ...new Set([...countedRecordingIds, ...recordingIds]),
+        ],
+      })),
+  }
+}
