@@ -1,0 +1,65 @@
+import type { SampleFormat } from '@/services/audioCodecs'
+import type { GraphBuilder, Value } from '../onnx/graphBuilder'
+
+export const SAMPLE_FORMATS: SampleFormat[] = ['int16', 'float32']
+
+const INT16_SCALE = 32768
+
+export function clip(
+  builder: GraphBuilder,
+  value: Value,
+  min: number,
+  max: number
+): Value {
+  const bounds = [builder.addScalar(min), builder.addScalar(max)]
+  return builder.addNode('Clip', [value, ...bounds])
+}
+
+/** Converts stored samples of any shape to floats with a full scale of ±1. */
+export function convertToFloat(
+  builder: GraphBuilder,
+  samples: Value,
+  sampleFormat: SampleFormat
+): Value {
+  if (sampleFormat === 'float32') return samples
+  const scale = builder.addScalar(1 / INT16_SCALE)
+  return builder.addNode('Mul', [builder.cast(samples, 'float32'), scale])
+}
+
+/** Scales floats to whole numbers of `bitCount` bits (at most 24), still as floats. */
+export function quantize(
+  builder: GraphBuilder,
+  floats: Value,
+  bitCount: number
+): Value {
+  const scale = 2 ** (bitCount - 1)
+  const scaled = builder.addNode('Mul', [floats, builder.addScalar(scale)])
+  return builder.addNode('Round', [clip(builder, scaled, -scale, scale - 1)])
+}
+
+/** Converts floats of any shape to stored samples, rounding and saturating. */
+export function convertFromFloat(
+  builder: GraphBuilder,
+  floats: Value,
+  sampleFormat: SampleFormat
+): Value {
+  if (sampleFormat === 'float32') return clip(builder, floats, -1, 1)
+  return builder.cast(quantize(builder, floats, 16), 'int16')
+}
+
+/**
+ * Declares the inputs that `readMixInputs` supplies, and returns the selected
+ * version as floats of shape [frames, channels].
+ */
+export function addVersionMix(
+  builder: GraphBuilder,
+  sampleFormat: SampleFormat
+): Value {
+  const terms = ['original', 'denoised'].map((name) => {
+    const samples = builder.addInput(name, sampleFormat, ['frames', 'channels'])
+    const gain = builder.addInput(`${name}Gain`, 'float32', [1])
+    const floats = convertToFloat(builder, samples, sampleFormat)
+    return builder.addNode('Mul', [floats, gain])
+  })
+  return builder.addNode('Add', terms)
+}
