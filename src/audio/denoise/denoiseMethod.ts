@@ -1,0 +1,19 @@
+import type { PcmSamples } from '@/services/audioCodecs'
+import type { TaskOptions } from '@/services/cancellation'
+import type { Excerpt, HopRange } from './excerpt'
+
+/** Returns the denoised samples of `block`, which lies in the prepared range. */
+export type BlockFilter = (block: HopRange) => Promise<PcmSamples>
+
+/** What distinguishes one denoising method from the other. */
+export interface MethodDriver {
+  hopFrameCount: number
+  /** The fraction of a chunk's time that `prepareFilter` takes. */
+  preparationShare: number
+  /** Analyzes `excerpt` so that the hops of `range` can be filtered. */
+  prepareFilter(
+    excerpt: Excerpt,
+    range: HopRange,
+    options: TaskOptions
+  ): Promise<BlockFilter>
+}

@@ -1,0 +1,68 @@
+import type { PcmSamples } from '@/services/audioCodecs'
+import type { InferenceRuntime, Tensor } from '@/services/inferenceRuntime'
+import type { MethodDriver } from './denoiseMethod'
+import { getHopInputs, type Excerpt, type HopRange } from './excerpt'
+import { SPECTRAL_CONTEXT_HOP_COUNT } from './graphContract'
+import { createStftBasis } from './stftBasis'
+
+const HOP_MS = 16
+const QUIET_FRAME_FRACTION = 0.25
+const MAX_QUIET_FRAME_COUNT = 96
+
+/** Returns an even sample of the quietest STFT frames, each as its two hops. */
+function findQuietFrames({ hopPowers }: Excerpt): HopRange[] {
+  const framePowers = Float32Array.from(
+    hopPowers,
+    (power, hop) => power + (hopPowers[hop + 1] ?? Infinity)
+  )
+  const quietCount = Math.floor(framePowers.length * QUIET_FRAME_FRACTION)
+  const maxPower = framePowers.slice().sort()[quietCount]
+  const quietHops: number[] = []
+  framePowers.forEach((power, hop) => power <= maxPower && quietHops.push(hop))
+  const stride = Math.ceil(quietHops.length / MAX_QUIET_FRAME_COUNT)
+  return quietHops
+    .filter((_, index) => index % stride === 0)
+    .map((startHop) => ({ startHop, hopCount: 2 }))
+}
+
+/** Suppresses the steady spectrum that an excerpt's quietest frames show. */
+export function createSpectralDriver(
+  runtime: InferenceRuntime,
+  sampleRate: number
+): MethodDriver {
+  const hopFrameCount = HOP_MS * Math.round(sampleRate / 1000)
+  const basis = createStftBasis(hopFrameCount)
+
+  async function measureNoisePower(excerpt: Excerpt): Promise<Tensor> {
+    const { noisePower } = await runtime.runGraph(
+      `spectral_noise_${excerpt.format.sampleFormat}`,
+      { ...getHopInputs(excerpt, findQuietFrames(excerpt)), ...basis.analysis }
+    )
+    return noisePower
+  }
+
+  return {
+    hopFrameCount,
+    preparationShare: 0.2,
+    async prepareFilter(excerpt) {
+      const noisePower = await measureNoisePower(excerpt)
+      const marginHopCount = 1 + SPECTRAL_CONTEXT_HOP_COUNT
+      return async ({ startHop, hopCount }) => {
+        const range = {
+          startHop: startHop - marginHopCount,
+          hopCount: hopCount + 2 * marginHopCount,
+        }
+        const { denoised } = await runtime.runGraph(
+          `spectral_filter_${excerpt.format.sampleFormat}`,
+          {
+            ...getHopInputs(excerpt, [range]),
+            ...basis.analysis,
+            ...basis.synthesis,
+            noisePower,
+          }
+        )
+        return denoised.data as PcmSamples
+      }
+    },
+  }
+}
