@@ -1,0 +1,6 @@
+/** The keys of the English namespace `English`, with any text. */
+export type Translation<English> = {
+  [Key in keyof English]: English[Key] extends string
+    ? string
+    : Translation<English[Key]>
+}
