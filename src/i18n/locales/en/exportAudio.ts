@@ -1,0 +1,3 @@
+export const exportAudio = {
+  title: 'Export audio',
+}

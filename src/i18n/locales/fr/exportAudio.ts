@@ -1,0 +1,5 @@
+import type { exportAudio as english } from '../en/exportAudio'
+
+export const exportAudio: typeof english = {
+  title: 'Exporter l’audio',
+}
