@@ -1,11 +1,15 @@
 import type { SampleFormat } from '@/services/audioCodecs'
 import type { GraphBuilder, GraphFiles } from '../onnx/graphBuilder'
 import { SAMPLE_FORMATS } from '../pcm/nodes'
+import { buildDeepFilterGraph } from './deepFilterGraph'
+import { buildAnalysisGraph, buildFeatureGraph } from './featureGraphs'
 import { buildMeasureGraph } from './measureGraph'
+import { buildNetworkGraph } from './networkGraph'
 import {
   buildSpectralFilterGraph,
   buildSpectralNoiseGraph,
 } from './spectralGraphs'
+import type { WeightReader } from './weights'
 
 function buildForEachFormat(
   name: string,
@@ -25,5 +29,15 @@ export function buildWeightlessDenoiseGraphs(): GraphFiles {
     ...buildForEachFormat('denoise_measure', buildMeasureGraph),
     ...buildForEachFormat('spectral_noise', buildSpectralNoiseGraph),
     ...buildForEachFormat('spectral_filter', buildSpectralFilterGraph),
+  }
+}
+
+/** Builds the graphs that the neural method needs besides the weightless ones. */
+export function buildNeuralGraphs(readWeight: WeightReader): GraphFiles {
+  return {
+    ...buildForEachFormat('neural_analysis', buildAnalysisGraph),
+    ...buildForEachFormat('neural_filter', buildDeepFilterGraph),
+    neural_features: buildFeatureGraph().serialize('neural_features'),
+    neural: buildNetworkGraph(readWeight).serialize('neural'),
   }
 }

@@ -6,6 +6,7 @@ import { getHopFrameCount, planChunks } from '../framing'
 import type { FrameRange } from '../pcm'
 import type { MeasuredPcmFile } from '../recordingAudio'
 import { denoiseRange } from './denoiseRange'
+import { createNeuralDriver } from './neuralDriver'
 import { createSpectralDriver } from './spectralDriver'
 
 export interface Denoiser {
@@ -23,7 +24,7 @@ interface Overlap {
 }
 
 const DRIVER_FACTORIES = {
-  neural: createSpectralDriver,
+  neural: createNeuralDriver,
   spectral: createSpectralDriver,
 }
 

@@ -1,0 +1,342 @@
+/**
+ * DeepFilterNet3's encoder and two decoders as one graph. It runs a short block
+ * of steps for a batch of independent segments, and carries state between runs.
+ */
+import {
+  BAND_COUNT,
+  FEATURE_COUNT,
+  FILTER_SIZE,
+  getStateDims,
+  GRU_LAYER_COUNT,
+  LOW_BIN_COUNT,
+  TAP_COUNT,
+} from '@/audio/denoise/graphContract'
+import { GraphBuilder, type Value } from '../onnx/graphBuilder'
+import {
+  addConv,
+  addGroupedLinear,
+  addGru,
+  addSeparableConv,
+  addSeparableUpsampling,
+  addSkipConnection,
+  BIN_PADDING,
+  CHANNEL_COUNT,
+  type Network,
+} from './layers'
+import type { WeightReader } from './weights'
+
+const COEFFICIENT_COUNT = 2 * TAP_COUNT
+const GROUP_SIZE = CHANNEL_COUNT / 2
+
+/** Returns the band maps at 32, 16, 8 and 8 bins. */
+function addBandEncoder(network: Network, features: Value): Value[] {
+  const { graph } = network
+  const bands = graph.reshape(graph.slice(features, 2, 0, BAND_COUNT), [
+    0,
+    1,
+    -1,
+    BAND_COUNT,
+  ])
+  const map0 = graph.addNode('Relu', [
+    addConv(
+      network,
+      bands,
+      'enc/erb_conv0/1/Conv',
+      [CHANNEL_COUNT, 1, 3, 3],
+      BIN_PADDING
+    ),
+  ])
+  const map1 = addSeparableConv(
+    network,
+    map0,
+    ['enc/erb_conv1/0/Conv', 'enc/erb_conv1/1/Conv'],
+    2
+  )
+  const map2 = addSeparableConv(
+    network,
+    map1,
+    ['enc/erb_conv2/Conv', 'enc/erb_conv2/Conv_1'],
+    2
+  )
+  const map3 = addSeparableConv(
+    network,
+    map2,
+    ['enc/erb_conv3/0/Conv', 'enc/erb_conv3/1/Conv'],
+    1
+  )
+  return [map0, map1, map2, map3]
+}
+
+/** Folds the grouped and the pointwise convolution of `df_conv0` into one. */
+function addLowBinInputConv(network: Network, features: Value): Value {
+  const { graph, readWeight } = network
+  const kernelSize = 9
+  const grouped = readWeight('enc/df_conv0/1/Conv', 1, [CHANNEL_COUNT, 1, 3, 3])
+  const pointwise = readWeight('enc/df_conv0/2/Conv', 1, [
+    CHANNEL_COUNT,
+    CHANNEL_COUNT,
+    1,
+    1,
+  ])
+  const bias = readWeight('enc/df_conv0/2/Conv', 2, [CHANNEL_COUNT])
+  const folded = new Float32Array(CHANNEL_COUNT * 2 * kernelSize)
+  for (let output = 0; output < CHANNEL_COUNT; output++) {
+    for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
+      const part = Math.floor(channel / GROUP_SIZE)
+      for (let tap = 0; tap < kernelSize; tap++) {
+        folded[(2 * output + part) * kernelSize + tap] +=
+          pointwise[output * CHANNEL_COUNT + channel] *
+          grouped[channel * kernelSize + tap]
+      }
+    }
+  }
+  const lowBins = graph.transpose(
+    graph.reshape(graph.slice(features, 2, BAND_COUNT), [
+      0,
+      0,
+      2,
+      LOW_BIN_COUNT,
+    ]),
+    [0, 2, 1, 3]
+  )
+  const weight = graph.addFloats(folded, [CHANNEL_COUNT, 2, 3, 3])
+  return graph.addNode('Relu', [
+    graph.addNode(
+      'Conv',
+      [lowBins, weight, graph.addFloats(bias)],
+      BIN_PADDING
+    ),
+  ])
+}
+
+/** Returns the input of the recurrent layers, `[step, segment, 512]`. */
+function addEmbedding(
+  network: Network,
+  bandMap: Value,
+  lowBinMap: Value
+): Value {
+  const { graph } = network
+  const flatten = (map: Value): Value =>
+    graph.reshape(graph.transpose(map, [0, 2, 3, 1]), [0, 0, -1])
+  const halved = addSeparableConv(
+    network,
+    lowBinMap,
+    ['enc/df_conv1/Conv', 'enc/df_conv1/Conv_1'],
+    2
+  )
+  const projected = addGroupedLinear(
+    network,
+    flatten(halved),
+    'enc/df_fc_emb/0/Einsum',
+    [32, 96, 16]
+  )
+  const sum = graph.addNode('Add', [
+    flatten(bandMap),
+    graph.addNode('Relu', [projected]),
+  ])
+  return graph.transpose(sum, [1, 0, 2])
+}
+
+/** Returns the inputs of the two decoders, each `[segment, step, size]`. */
+function addRecurrentLayers(
+  network: Network,
+  embedding: Value
+): { bandCode: Value; lowBinCode: Value } {
+  const { graph } = network
+  const stateDims = getStateDims('segment').gruState
+  const states = graph.addMultiOutputNode(
+    'Split',
+    [graph.addInput('gruState', 'float32', stateDims)],
+    GRU_LAYER_COUNT,
+    { num_outputs: GRU_LAYER_COUNT }
+  )
+  const nextStates: Value[] = []
+
+  function addGrus(input: Value, ...layerNames: string[]): Value {
+    return layerNames.reduce((value, layerName) => {
+      const state = states[nextStates.length]
+      const [output, nextState] = addGru(network, value, state, layerName)
+      nextStates.push(nextState)
+      return output
+    }, input)
+  }
+  const addDense = (
+    input: Value,
+    layerName: string,
+    shape: [number, number, number]
+  ): Value =>
+    graph.addNode('Relu', [addGroupedLinear(network, input, layerName, shape)])
+
+  let shared = addDense(
+    embedding,
+    'enc/emb_gru/linear_in/0/Einsum',
+    [16, 32, 16]
+  )
+  shared = addGrus(shared, 'enc/emb_gru/GRU')
+  shared = addDense(shared, 'enc/emb_gru/linear_out/0/Einsum', [16, 16, 32])
+
+  let bands = addDense(shared, 'erb_dec/emb_gru/linear_in/Einsum', [16, 32, 16])
+  bands = addGrus(bands, 'erb_dec/emb_gru/GRU', 'erb_dec/emb_gru/GRU_1')
+  bands = addDense(bands, 'erb_dec/emb_gru/linear_out/Einsum', [16, 16, 32])
+
+  let lowBins = addDense(
+    shared,
+    'df_dec/df_gru/linear_in/linear_in.0/Einsum',
+    [8, 64, 32]
+  )
+  lowBins = addGrus(lowBins, 'df_dec/df_gru/gru/GRU', 'df_dec/df_gru/gru/GRU_1')
+  lowBins = graph.addNode('Add', [
+    lowBins,
+    addGroupedLinear(network, shared, 'df_dec/df_skip/Einsum', [16, 32, 16]),
+  ])
+
+  graph.addOutput(
+    'nextGruState',
+    'float32',
+    stateDims,
+    graph.concat(nextStates, 0)
+  )
+  return {
+    bandCode: graph.transpose(bands, [1, 0, 2]),
+    lowBinCode: graph.transpose(lowBins, [1, 0, 2]),
+  }
+}
+
+/** Returns the band gains, `[segment, step, band]`. */
+function addBandDecoder(network: Network, code: Value, maps: Value[]): Value {
+  const { graph } = network
+  let map = graph.transpose(
+    graph.reshape(code, [0, 0, -1, CHANNEL_COUNT]),
+    [0, 3, 1, 2]
+  )
+  map = addSkipConnection(network, map, maps[3], 'erb_dec/conv3p/0/Conv')
+  map = addSeparableConv(
+    network,
+    map,
+    ['erb_dec/convt3/Conv', 'erb_dec/convt3/Conv_1'],
+    1
+  )
+  map = addSkipConnection(network, map, maps[2], 'erb_dec/conv2p/Conv')
+  map = addSeparableUpsampling(network, map, [
+    'erb_dec/convt2/0/ConvTranspose',
+    'erb_dec/convt2/1/Conv',
+  ])
+  map = addSkipConnection(network, map, maps[1], 'erb_dec/conv1p/Conv')
+  map = addSeparableUpsampling(network, map, [
+    'erb_dec/convt1/ConvTranspose',
+    'erb_dec/convt1/Conv',
+  ])
+  map = addSkipConnection(network, map, maps[0], 'erb_dec/conv0p/Conv')
+  map = addConv(
+    network,
+    map,
+    'erb_dec/conv0_out/0/Conv',
+    [1, CHANNEL_COUNT, 1, 3],
+    BIN_PADDING
+  )
+  return graph.addNode('Sigmoid', [graph.reshape(map, [0, -1, BAND_COUNT])])
+}
+
+/** Returns `df_convp` of `lowBinMap`, `[segment, coefficient, step, lowBin]`. */
+function addPathway(network: Network, lowBinMap: Value): Value {
+  const { graph, readWeight } = network
+  const kernels = readWeight('df_dec/df_convp/df_convp.1/Conv', 1, [
+    COEFFICIENT_COUNT,
+    GROUP_SIZE,
+    TAP_COUNT,
+    1,
+  ])
+  const weights = new Float32Array(kernels.length)
+  kernels.forEach((value, index) => {
+    const tap = index % TAP_COUNT
+    const channel = Math.floor(index / TAP_COUNT) % GROUP_SIZE
+    const output = Math.floor(index / TAP_COUNT / GROUP_SIZE)
+    weights[(output * TAP_COUNT + tap) * GROUP_SIZE + channel] = value
+  })
+  const terms = graph.addNode(
+    'Conv',
+    [
+      lowBinMap,
+      graph.addFloats(weights, [
+        COEFFICIENT_COUNT * TAP_COUNT,
+        GROUP_SIZE,
+        1,
+        1,
+      ]),
+    ],
+    { group: 2 }
+  )
+  const stateDims = getStateDims('segment').pathwayState
+  const state = graph.addInput('pathwayState', 'float32', stateDims)
+  const history = graph.concat([state, terms], 2)
+  graph.addOutput(
+    'nextPathwayState',
+    'float32',
+    stateDims,
+    graph.slice(history, 2, 1 - TAP_COUNT)
+  )
+  const delayedTerms = Array.from({ length: TAP_COUNT }, (_, tap) =>
+    graph.addNode('Slice', [
+      history,
+      graph.addIntegers([tap, tap]),
+      graph.addIntegers([
+        Number.MAX_SAFE_INTEGER,
+        tap + 1 - TAP_COUNT || Number.MAX_SAFE_INTEGER,
+      ]),
+      graph.addIntegers([1, 2]),
+      graph.addIntegers([TAP_COUNT, 1]),
+    ])
+  )
+  return graph.addNode('Relu', [
+    addConv(
+      network,
+      graph.addNode('Sum', delayedTerms),
+      'df_dec/df_convp/df_convp.2/Conv',
+      [COEFFICIENT_COUNT, COEFFICIENT_COUNT, 1, 1]
+    ),
+  ])
+}
+
+/** Returns the filter coefficients, `[segment, step, lowBin × coefficient]`. */
+function addLowBinDecoder(
+  network: Network,
+  code: Value,
+  lowBinMap: Value
+): Value {
+  const { graph } = network
+  const projected = addGroupedLinear(
+    network,
+    code,
+    'df_dec/df_out/df_out.0/Einsum',
+    [16, 16, 60]
+  )
+  const pathway = graph.transpose(addPathway(network, lowBinMap), [0, 2, 3, 1])
+  return graph.addNode('Add', [
+    graph.addNode('Tanh', [projected]),
+    graph.reshape(pathway, [0, 0, -1]),
+  ])
+}
+
+/** `features` start with `HISTORY_COUNT` rows that precede the first step's. */
+export function buildNetworkGraph(readWeight: WeightReader): GraphBuilder {
+  const graph = new GraphBuilder()
+  const network = { graph, readWeight }
+  const features = graph.addInput('features', 'float32', [
+    'segment',
+    'row',
+    FEATURE_COUNT,
+  ])
+  const bandMaps = addBandEncoder(network, features)
+  const lowBinMap = addLowBinInputConv(network, features)
+  const embedding = addEmbedding(network, bandMaps[3], lowBinMap)
+  const { bandCode, lowBinCode } = addRecurrentLayers(network, embedding)
+  const gains = addBandDecoder(network, bandCode, bandMaps)
+  const coefficients = addLowBinDecoder(network, lowBinCode, lowBinMap)
+  graph.addOutput(
+    'filters',
+    'float32',
+    ['segment', 'step', FILTER_SIZE],
+    graph.concat([gains, coefficients], 2)
+  )
+  return graph
+}
