@@ -1,21 +1,22 @@
 import {
   ATTACK,
   getAmplitude,
-  HOLD_CELL_COUNT,
+  BURST_CELL_COUNT,
+  HOLD,
   LEADING_CELL_COUNT,
   RELEASE,
   TRAILING_CELL_COUNT,
 } from '@/audio/export/loudness/constants'
 import { GraphBuilder, type Value } from '../onnx/graphBuilder'
-import {
-  addCellsInput,
-  addGainRamp,
-  addRangeOutput,
-  addReduction,
-} from './cells'
+import { addCellsInput, addGainRamp, addRangeOutput } from './cells'
+import { addCellPowers, getWeightedPower } from './kWeighting'
+import { addTruePeaks } from './truePeaks'
 
-/** Keeps the division by a silent envelope finite. */
-const MIN_ENVELOPE = 1e-9
+/** Keeps the gain limit of digital silence finite. */
+const MIN_OVERLOAD = 1e-9
+
+/** 7 LU above the target: a bang held at the peak ceiling would drown the speech. */
+const MAX_BURST_LOUDNESS_LUFS = -9
 
 /**
  * Extends each peak over `cellCount` cells, a power of two, falling by
@@ -39,39 +40,61 @@ function addPeakSlope(
   return envelope
 }
 
-/**
- * Returns the highest gain that keeps all channels below the `ceiling` input,
- * at each boundary of the cells that are not context. It does not depend on the
- * gain applied, so one pass can measure the loudness at many gains.
- */
-export function addGainLimits(graph: GraphBuilder, cells: Value): Value {
-  const magnitudes = graph.addNode('Abs', [cells])
-  const channelPeaks = addReduction(graph, 'ReduceMax', magnitudes, 2)
-  const peaks = graph.reshape(
-    addReduction(graph, 'ReduceMax', channelPeaks, 0),
-    [-1]
+/** Returns the factor by which each cell exceeds the stricter of the two limits. */
+function addOverloads(
+  graph: GraphBuilder,
+  cells: Value,
+  cellPowers: Value
+): Value {
+  const peakOverloads = graph.addNode('Div', [
+    addTruePeaks(graph, cells),
+    graph.addInput('ceiling', 'float32', []),
+  ])
+  const burstPowers = graph.addNode(
+    'AveragePool',
+    [graph.reshape(cellPowers, [1, 1, -1])],
+    {
+      kernel_shape: [BURST_CELL_COUNT],
+      pads: [BURST_CELL_COUNT - 1, 0],
+    }
   )
-  const held = addPeakSlope(graph, peaks, 'forward', {
-    dbPerCell: 0,
-    cellCount: HOLD_CELL_COUNT,
-  })
+  const powerOverloads = graph.addNode('Div', [
+    graph.reshape(burstPowers, [-1]),
+    graph.addScalar(getWeightedPower(MAX_BURST_LOUDNESS_LUFS)),
+  ])
+  return graph.addNode('Max', [
+    peakOverloads,
+    graph.addNode('Sqrt', [powerOverloads]),
+    graph.addScalar(MIN_OVERLOAD),
+  ])
+}
+
+/**
+ * Returns the highest gain that the limiter allows at each boundary of the cells
+ * that are not context. It does not depend on the gain applied, so one pass can
+ * measure the loudness at many gains.
+ */
+export function addGainLimits(
+  graph: GraphBuilder,
+  cells: Value,
+  cellPowers: Value
+): Value {
+  const overloads = addOverloads(graph, cells, cellPowers)
+  // With the hold, the value at a cell's start covers the previous cell too.
+  const held = addPeakSlope(graph, overloads, 'forward', HOLD)
   const released = addPeakSlope(graph, held, 'forward', RELEASE)
   const envelope = addPeakSlope(graph, released, 'backward', ATTACK)
-  // The forward slopes consume all but two leading cells. The hold makes the
-  // envelope at a cell's start cover the previous cell too.
-  const boundaryEnvelope = graph.addNode('Max', [
-    graph.slice(envelope, 0, 2),
-    graph.addScalar(MIN_ENVELOPE),
+  const consumedCellCount = HOLD.cellCount - 1 + (RELEASE.cellCount - 1)
+  return graph.addNode('Reciprocal', [
+    graph.slice(envelope, 0, LEADING_CELL_COUNT - consumedCellCount, -1),
   ])
-  const ceiling = graph.addInput('ceiling', 'float32', [])
-  return graph.addNode('Div', [ceiling, boundaryEnvelope])
 }
 
 export function buildLimiterGraph(): GraphBuilder {
   const graph = new GraphBuilder()
   const cells = addCellsInput(graph)
   const gains = graph.addNode('Min', [
-    addGainLimits(graph, cells),
+    addGainLimits(graph, cells, addCellPowers(graph, cells)),
     graph.addInput('gain', 'float32', []),
   ])
   const limited = addGainRamp(

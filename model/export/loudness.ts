@@ -1,20 +1,22 @@
 import {
   CANDIDATE_GAINS_DB,
   CELLS_PER_STEP,
-  FILTER_MEMORY_CELL_COUNT,
   getAmplitude,
   HISTOGRAM_BIN_COUNT,
   LEADING_CELL_COUNT,
   STEPS_PER_GATING_BLOCK,
   TRAILING_CELL_COUNT,
 } from '@/audio/export/loudness/constants'
-import { FILTER_STATE_COUNT } from '@/audio/export/loudness/kWeighting'
 import { GraphBuilder, type Value } from '../onnx/graphBuilder'
 import { addCellsInput, addReduction } from './cells'
+import {
+  addCellPowers,
+  getWeightedPower,
+  LOUDNESS_OFFSET_DB,
+} from './kWeighting'
 import { addGainLimits } from './limiter'
 
 // ITU-R BS.1770.
-const LOUDNESS_OFFSET_DB = -0.691
 const ABSOLUTE_GATE_LUFS = -70
 const RELATIVE_GATE_LU = -10
 
@@ -31,66 +33,16 @@ function addLoudness(graph: GraphBuilder, power: Value): Value {
   return graph.addNode('Add', [levelDb, graph.addScalar(LOUDNESS_OFFSET_DB)])
 }
 
-/** Filters the cells that are not context, with the matrices of `designKWeighting`. */
-function addKWeighting(graph: GraphBuilder, cells: Value): Value {
-  const addMatrix = (name: string, ...shape: (string | number)[]): Value =>
-    graph.addInput(name, 'float32', shape)
-  const inputToOutput = addMatrix('inputToOutput', 'cellFrames', 'cellFrames')
-  const inputToState = addMatrix(
-    'inputToState',
-    'cellFrames',
-    FILTER_STATE_COUNT
-  )
-  const stateToOutput = addMatrix(
-    'stateToOutput',
-    FILTER_STATE_COUNT,
-    'cellFrames'
-  )
-  const stateDecay = graph.reshape(
-    addMatrix(
-      'stateDecay',
-      FILTER_MEMORY_CELL_COUNT * FILTER_STATE_COUNT,
-      FILTER_STATE_COUNT
-    ),
-    [FILTER_MEMORY_CELL_COUNT, FILTER_STATE_COUNT, FILTER_STATE_COUNT]
-  )
-
-  const stateInputs = graph.slice(
-    graph.addNode('MatMul', [cells, inputToState]),
-    1,
-    LEADING_CELL_COUNT - FILTER_MEMORY_CELL_COUNT,
-    -TRAILING_CELL_COUNT - 1
-  )
-  const startStates = graph.addNode('Conv', [
-    graph.transpose(stateInputs, [0, 2, 1]),
-    graph.transpose(stateDecay, [2, 1, 0]),
-  ])
-  const inputs = graph.slice(cells, 1, LEADING_CELL_COUNT, -TRAILING_CELL_COUNT)
-  return graph.addNode('Add', [
-    graph.addNode('MatMul', [inputs, inputToOutput]),
-    graph.addNode('MatMul', [
-      graph.transpose(startStates, [0, 2, 1]),
-      stateToOutput,
-    ]),
-  ])
-}
-
 /** Returns the power of each gating block after limiting, as [gain, block]. */
 function addBlockPowers(graph: GraphBuilder, cells: Value): Value {
-  const weighted = addKWeighting(graph, cells)
-  const squares = graph.addNode('Mul', [weighted, weighted])
-  const channelPowers = addReduction(graph, 'ReduceMean', squares, 2)
-  const cellPowers = graph.reshape(
-    addReduction(graph, 'ReduceSum', channelPowers, 0),
-    [-1]
-  )
+  const cellPowers = addCellPowers(graph, cells)
   const gains = graph.addNode('Min', [
     graph.addFloats(CANDIDATE_GAINS_DB.map(getAmplitude), [GAIN_COUNT, 1]),
-    graph.slice(addGainLimits(graph, cells), 0, 0, -1),
+    graph.slice(addGainLimits(graph, cells, cellPowers), 0, 0, -1),
   ])
   const limitedPowers = graph.addNode('Mul', [
     graph.addNode('Mul', [gains, gains]),
-    cellPowers,
+    graph.slice(cellPowers, 0, LEADING_CELL_COUNT, -TRAILING_CELL_COUNT),
   ])
   const stepPowers = addReduction(
     graph,
@@ -147,9 +99,7 @@ export function buildGateLoudnessGraph(): GraphBuilder {
     { length: HISTOGRAM_BIN_COUNT },
     (_, bin) => ABSOLUTE_GATE_LUFS + (bin - 0.5) * BIN_WIDTH_LU
   )
-  const binPowers = graph.addFloats(
-    binLoudness.map((lufs) => getAmplitude(lufs - LOUDNESS_OFFSET_DB) ** 2)
-  )
+  const binPowers = graph.addFloats(binLoudness.map(getWeightedPower))
 
   function addMeanAboveGate(counts: Value, gateLufs: Value): [Value, Value] {
     const isAboveGate = graph.addNode('Greater', [

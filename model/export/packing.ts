@@ -8,8 +8,15 @@ function addSamplesInput(graph: GraphBuilder): Value {
 
 export function buildPackInt16Graph(): GraphBuilder {
   const graph = new GraphBuilder()
-  const interleaved = graph.transpose(addSamplesInput(graph), [1, 0])
-  const packed = convertFromFloat(graph, interleaved, 'int16')
+  const amplified = graph.addNode('Mul', [
+    addSamplesInput(graph),
+    graph.addInput('gain', 'float32', []),
+  ])
+  const packed = convertFromFloat(
+    graph,
+    graph.transpose(amplified, [1, 0]),
+    'int16'
+  )
   graph.addOutput('packed', 'int16', ['frames', 'channels'], packed)
   return graph
 }

@@ -5,8 +5,8 @@ import type { ByteOrder } from './headerFields'
 export const BITS_PER_SAMPLE = 24
 export const BYTES_PER_SAMPLE = BITS_PER_SAMPLE / 8
 
-/** Leaves 0.5 dB for the peaks between samples. */
-const PEAK_CEILING_DBFS = -1.5
+/** Leaves 1 dB for true peaks that the limiter underestimates, near Nyquist. */
+const PEAK_CEILING_DBFS = -2
 
 /** What a sample is multiplied by to bring each stored byte to the units place. */
 const BYTE_SCALES: Record<ByteOrder, number[]> = {

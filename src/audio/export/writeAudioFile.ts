@@ -9,7 +9,7 @@ import { throwIfCancelled, type TaskOptions } from '@/services/cancellation'
 import type { AudioServices } from '@/services/services'
 import type { EncodeStream } from './audioEncoder'
 import type { ExportPlan } from './exportPlan'
-import { limitSource } from './loudness/limiter'
+import { designLimiter, limitSource } from './loudness/limiter'
 import { findNormalizationGain } from './loudness/normalizationGain'
 
 /** The share of the progress bar that measuring the loudness takes. */
@@ -76,14 +76,14 @@ export async function writeAudioFile(
     options
   )
   if (normalizeLoudness) {
-    const ceilingDbfs = encoder.peakCeilingDbfs
+    const limiter = designLimiter(output.sampleRate, encoder.peakCeilingDbfs)
     const gainDb = await findNormalizationGain(
       inferenceRuntime,
       source,
-      ceilingDbfs,
+      limiter,
       (progress) => options.onProgress(measurementShare * progress)
     )
-    source = limitSource(inferenceRuntime, source, { gainDb, ceilingDbfs })
+    source = limitSource(inferenceRuntime, source, limiter, gainDb)
   }
   const stream = await encoder.openStream(services, uri, output)
   await encodeSource(source, stream, (progress) =>

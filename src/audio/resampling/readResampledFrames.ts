@@ -34,18 +34,25 @@ export function createResampledSource(
 /** Interleaves [channel, frame] float samples, rounding and saturating. */
 export async function packInt16(
   inferenceRuntime: InferenceRuntime,
-  samples: Tensor
+  samples: Tensor,
+  gain = 1
 ): Promise<Int16Array> {
-  const { packed } = await inferenceRuntime.runGraph('pack_int16', { samples })
+  const { packed } = await inferenceRuntime.runGraph('pack_int16', {
+    samples,
+    gain: { data: Float32Array.of(gain), dims: [] },
+  })
   return packed.data as Int16Array
 }
 
-/** Reads `range`, which counts frames at the target rate, interleaved. */
+/**
+ * Reads `range`, which counts frames at the target rate, interleaved. The
+ * linear `gain` applies before rounding.
+ */
 export async function readResampledFrames(
   services: AudioServices,
   audio: RecordingAudio,
   audioVersion: AudioVersion,
-  target: ResamplingTarget,
+  target: ResamplingTarget & { gain?: number },
   range: FrameRange
 ): Promise<Int16Array> {
   const source = createResampledSource(services, audio, audioVersion, target)
@@ -57,7 +64,7 @@ export async function readResampledFrames(
       frameCount,
     })
     output.set(
-      await packInt16(services.inferenceRuntime, samples),
+      await packInt16(services.inferenceRuntime, samples, target.gain),
       startFrame * source.channelCount
     )
   }

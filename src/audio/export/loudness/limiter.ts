@@ -3,40 +3,60 @@ import {
   type CellGrid,
   type FrameSource,
 } from '@/audio/resampling/frameSource'
-import type { InferenceRuntime, Tensor } from '@/services/inferenceRuntime'
+import type {
+  InferenceRuntime,
+  Tensor,
+  TensorMap,
+} from '@/services/inferenceRuntime'
 import {
   getAmplitude,
   getCellFrameCount,
   LEADING_CELL_COUNT,
   TRAILING_CELL_COUNT,
 } from './constants'
+import { designKWeighting } from './kWeighting'
 
-export function getLimiterGrid(sampleRate: number): CellGrid {
-  return {
-    cellFrameCount: getCellFrameCount(sampleRate),
-    leadingCellCount: LEADING_CELL_COUNT,
-    trailingCellCount: TRAILING_CELL_COUNT,
-  }
+/** What the graphs that apply or predict the limiter need besides the audio. */
+export interface Limiter {
+  grid: CellGrid
+  graphInputs: TensorMap
 }
 
-export function createAmplitudeScalar(levelDb: number): Tensor {
+function createAmplitudeScalar(levelDb: number): Tensor {
   return { data: Float32Array.of(getAmplitude(levelDb)), dims: [] }
 }
 
-/** Applies `gainDb`, lowered on all channels around peaks above `ceilingDbfs`. */
+export function designLimiter(
+  sampleRate: number,
+  ceilingDbfs: number
+): Limiter {
+  return {
+    grid: {
+      cellFrameCount: getCellFrameCount(sampleRate),
+      leadingCellCount: LEADING_CELL_COUNT,
+      trailingCellCount: TRAILING_CELL_COUNT,
+    },
+    graphInputs: {
+      ...designKWeighting(sampleRate),
+      ceiling: createAmplitudeScalar(ceilingDbfs),
+    },
+  }
+}
+
+/** Applies `gainDb`, lowered on all channels around peaks and loud bursts. */
 export function limitSource(
   inferenceRuntime: InferenceRuntime,
   source: FrameSource,
-  { gainDb, ceilingDbfs }: { gainDb: number; ceilingDbfs: number }
+  { grid, graphInputs }: Limiter,
+  gainDb: number
 ): FrameSource {
-  const grid = getLimiterGrid(source.sampleRate)
   return {
     ...source,
     async readFrames(range) {
       const { samples } = await inferenceRuntime.runGraph('limit_peaks', {
+        ...graphInputs,
         ...(await readCells(source, grid, range)),
         gain: createAmplitudeScalar(gainDb),
-        ceiling: createAmplitudeScalar(ceilingDbfs),
       })
       return samples
     },

@@ -12,10 +12,9 @@ import {
   HISTOGRAM_BIN_COUNT,
   STEPS_PER_GATING_BLOCK,
 } from './constants'
-import { designKWeighting } from './kWeighting'
-import { createAmplitudeScalar, getLimiterGrid } from './limiter'
+import type { Limiter } from './limiter'
 
-export const TARGET_LOUDNESS_LUFS = -16
+const TARGET_LOUDNESS_LUFS = -16
 
 /**
  * Returns the integrated loudness in LUFS that the limiter's output would have
@@ -24,11 +23,10 @@ export const TARGET_LOUDNESS_LUFS = -16
 export async function measureLimitedLoudness(
   inferenceRuntime: InferenceRuntime,
   source: FrameSource,
-  ceilingDbfs: number,
+  limiter: Limiter,
   onProgress: TaskOptions['onProgress']
 ): Promise<number[]> {
-  const grid = getLimiterGrid(source.sampleRate)
-  const kWeighting = designKWeighting(source.sampleRate)
+  const { grid, graphInputs } = limiter
   const stepFrameCount = CELLS_PER_STEP * grid.cellFrameCount
   const overlapFrameCount = (STEPS_PER_GATING_BLOCK - 1) * stepFrameCount
   const roundToSteps = (frameCount: number): number =>
@@ -49,10 +47,9 @@ export async function measureLimitedLoudness(
       frameCount: frameCount + overlapFrameCount,
     })
     const outputs = await inferenceRuntime.runGraph('measure_loudness', {
-      ...kWeighting,
+      ...graphInputs,
       cells,
       histogram,
-      ceiling: createAmplitudeScalar(ceilingDbfs),
     })
     histogram = outputs.nextHistogram
     onProgress((index + 1) / ranges.length)
@@ -70,13 +67,13 @@ export async function measureLimitedLoudness(
 export async function findNormalizationGain(
   inferenceRuntime: InferenceRuntime,
   source: FrameSource,
-  ceilingDbfs: number,
+  limiter: Limiter,
   onProgress: TaskOptions['onProgress']
 ): Promise<number> {
   const loudness = await measureLimitedLoudness(
     inferenceRuntime,
     source,
-    ceilingDbfs,
+    limiter,
     onProgress
   )
   const lastIndex = loudness.length - 1

@@ -1,3 +1,32 @@
 export const exportAudio = {
   title: 'Export audio',
-}
+  formatGroup: 'File format',
+  formats: {
+    m4a: { title: 'M4A', purpose: 'Small, plays everywhere' },
+    wav: { title: 'WAV 24-bit', purpose: 'For editing' },
+    aiff: { title: 'AIFF 24-bit', purpose: 'For editing' },
+  },
+  tooLarge: 'Too large',
+  sampleRate: 'Sample rate',
+  sameRate: '{{rate}}, same as source',
+  changedRate: '{{rate}}, from {{sourceRate}}',
+  normalize: 'Normalize loudness',
+  normalizeDetail: 'Sets the voice to podcast volume, −16\u00A0LUFS',
+  export: 'Export {{format}}',
+  exporting: 'Exporting {{format}}',
+  chooseWav: 'Choose WAV instead',
+  notices: {
+    resampled:
+      'M4A doesn’t support {{sourceRate}}, so it will be {{rate}}. WAV and AIFF keep the rate.',
+    downmixed:
+      'M4A mixes these {{channels}} down to mono. WAV and AIFF keep them apart.',
+    tooLarge:
+      'AIFF files can’t exceed 2\u00A0GB. WAV has the same quality and no limit.',
+  },
+  failures: {
+    storageTitle: 'Not enough storage',
+    storage: 'Free up some space and try again.',
+    title: 'The export didn’t finish',
+    unknown: 'Your recording is unchanged. Try again.',
+  },
+} as const
