@@ -88,6 +88,7 @@ export function createPlayer(core: CoreStores): Player {
     if (!cleanup) store.setState({ audioVersion: 'original' })
     if (cleanup && !previous?.cleanup) {
       store.setState({ audioVersion: 'cleaned' })
+      savePreferences({ lastPlaybackVersion: 'cleaned' })
     }
     store.setState({ failure: null })
     if (analysis) queue.setSource(getSource(recording))
