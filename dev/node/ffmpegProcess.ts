@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process'
 import { closeSync, openSync } from 'node:fs'
-import type { Readable } from 'node:stream'
+import { PassThrough, type Readable } from 'node:stream'
 import { text } from 'node:stream/consumers'
 import { AppError } from '@/services/errors'
 
@@ -53,7 +53,9 @@ export function startFfmpeg(
     { stdio: [inputDescriptor, 'pipe', 'pipe'] }
   )
   closeSync(inputDescriptor)
-  const stdout = child.stdout as Readable
+  // Node discards the output of an exited child that nothing reads yet.
+  const stdout = new PassThrough()
+  child.stdout?.pipe(stdout)
 
   let log = ''
   let spawnError: Error | undefined
@@ -75,6 +77,7 @@ export function startFfmpeg(
     },
     async stop() {
       child.kill('SIGKILL')
+      child.stdout?.destroy()
       stdout.destroy()
       await exitCode
     },

@@ -1,6 +1,6 @@
 import type { SampleFormat } from '@/services/audioCodecs'
 import type { GraphBuilder } from '../onnx/graphBuilder'
-import { convertFromFloat } from './nodes'
+import { convertFromFloat, weightColumns } from './nodes'
 
 const BYTES_SHAPE = ['samples', 'bytesPerSample']
 
@@ -23,10 +23,11 @@ export function buildDecodeIntegers(
 ): void {
   const bytes = builder.addInput('bytes', 'uint8', BYTES_SHAPE)
   const weights = builder.addInput('byteWeights', 'float32', ['bytesPerSample'])
-  const unsigned = builder.addNode('MatMul', [
+  const unsigned = weightColumns(
+    builder,
     builder.cast(bytes, 'float32'),
-    weights,
-  ])
+    weights
+  )
   const signBits = builder.addNode('GreaterOrEqual', [
     unsigned,
     builder.addScalar(1),

@@ -1,6 +1,6 @@
 import type { SampleFormat } from '@/services/audioCodecs'
 import type { GraphBuilder, Value } from '../onnx/graphBuilder'
-import { convertToFloat } from './nodes'
+import { convertToFloat, weightColumns } from './nodes'
 
 // The axes of the windows inside a graph.
 const CHANNEL_AXIS = 0
@@ -123,7 +123,7 @@ export function buildMeasureCleanup(
 export function buildMixPowers(builder: GraphBuilder): void {
   const levels = builder.addInput('levels', 'float32', ['windows', 3])
   const weights = builder.addInput('weights', 'float32', [3])
-  const sums = builder.addNode('MatMul', [levels, weights])
+  const sums = weightColumns(builder, levels, weights)
   // Rounding can leave a power just below zero.
   const powers = builder.addNode('Relu', [sums])
   builder.addOutput('powers', 'float32', ['windows'], powers)

@@ -15,6 +15,17 @@ export function clip(
   return builder.addNode('Clip', [value, ...bounds])
 }
 
+/** Returns the dot product of each row of the matrix `rows` with `weights`. */
+export function weightColumns(
+  builder: GraphBuilder,
+  rows: Value,
+  weights: Value
+): Value {
+  // With a 1-D operand, MatMul runs one product per row, 30 times slower.
+  const weightColumn = builder.reshape(weights, [-1, 1])
+  return builder.reshape(builder.addNode('MatMul', [rows, weightColumn]), [-1])
+}
+
 /** Converts stored samples of any shape to floats with a full scale of ±1. */
 export function convertToFloat(
   builder: GraphBuilder,
