@@ -40,7 +40,11 @@ export interface Theme {
 }
 
 /** The logo and the Paywall's artwork keep these colors in both themes. */
-export const brandColors = { fill: '#3E5DE7', onFill: '#FFFFFF' }
+export const brandColors = {
+  fill: '#3E5DE7',
+  onFill: '#FFFFFF',
+  onFillFaint: 'rgba(255, 255, 255, 0.25)',
+}
 
 export const lightTheme: Theme = {
   isDark: false,

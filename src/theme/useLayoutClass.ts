@@ -9,6 +9,8 @@ export interface LayoutClass {
   isWide: boolean
   /** A rotated phone, or a very small one. */
   isShort: boolean
+  /** Short and wider than high: blocks should sit side by side. */
+  isLandscapePhone: boolean
   /** Text is large enough that rows of text should stack. */
   hasLargeText: boolean
 }
@@ -18,6 +20,7 @@ export function useLayoutClass(): LayoutClass {
   return {
     isWide: width >= MIN_WIDE_WIDTH && height >= MIN_TALL_HEIGHT,
     isShort: height < MIN_TALL_HEIGHT,
+    isLandscapePhone: height < MIN_TALL_HEIGHT && width > height,
     hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
   }
 }

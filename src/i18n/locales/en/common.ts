@@ -6,6 +6,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
+  getPremium: 'Get Premium',
   premium: 'Premium',
   rename: 'Rename',
   retry: 'Retry',

@@ -9,6 +9,7 @@ export const common: Translation<typeof english> = {
   close: 'Fermer',
   delete: 'Supprimer',
   done: 'Terminé',
+  getPremium: 'Passer à Premium',
   premium: 'Premium',
   rename: 'Renommer',
   retry: 'Réessayer',

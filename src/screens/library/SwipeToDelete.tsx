@@ -1,0 +1,84 @@
+import {
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable } from 'react-native'
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable'
+import { Icon } from '@/components/Icon'
+import { Typography } from '@/components/Typography'
+import { createStyles, PRESSED_OPACITY, spacing, useTheme } from '@/theme'
+
+interface SwipeToDeleteProps {
+  /** The list recycles rows; a new id closes the action at once. */
+  itemId: string
+  onDelete(): void
+  /** Lets the list close the row that was swiped before. */
+  onSwipe(row: SwipeableMethods): void
+  children: ReactNode
+}
+
+export function SwipeToDelete({
+  itemId,
+  onDelete,
+  onSwipe,
+  children,
+}: SwipeToDeleteProps): ReactElement {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const { inverse } = useTheme().text
+  const swipeableRef = useRef<SwipeableMethods>(null)
+  const [openItemId, setOpenItemId] = useState<string | null>(null)
+  const isOpen = openItemId === itemId
+
+  useLayoutEffect(() => swipeableRef.current?.reset(), [itemId])
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      rightThreshold={spacing.xxxl}
+      onSwipeableOpenStartDrag={() => {
+        if (swipeableRef.current) onSwipe(swipeableRef.current)
+      }}
+      onSwipeableWillOpen={() => setOpenItemId(itemId)}
+      onSwipeableWillClose={() => setOpenItemId(null)}
+      renderRightActions={(_progress, _translation, { close }) => (
+        <Pressable
+          role="button"
+          aria-label={t('delete')}
+          aria-hidden={!isOpen}
+          onPress={() => {
+            close()
+            onDelete()
+          }}
+          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+        >
+          <Icon name="trash-2" color={inverse} />
+          <Typography variant="captionStrong" color={inverse}>
+            {t('delete')}
+          </Typography>
+        </Pressable>
+      )}
+    >
+      {children}
+    </Swipeable>
+  )
+}
+
+const useStyles = createStyles((theme) => ({
+  action: {
+    minWidth: 88,
+    paddingHorizontal: spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    backgroundColor: theme.status.error.text,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+}))

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ListGroup } from '@/components/ListGroup'
+import { ListRow } from '@/components/ListRow'
+import { useToast } from '@/components/Toast'
+import {
+  FREE_RECORDING_LIMIT,
+  getFreeUsed,
+} from '@/features/premium/entitlement'
+import { useEntitlement } from '@/features/premium/useEntitlement'
+import { usePaywall } from '@/navigation/usePaywall'
+import { StoreNotice } from '@/screens/paywall/StoreNotice'
+import { useStoreRequest } from '@/screens/paywall/useStoreRequest'
+
+export function PremiumSection(): ReactElement {
+  const { t } = useTranslation(['settings', 'common'])
+  const entitlement = useEntitlement()
+  const openPaywall = usePaywall()
+  const showToast = useToast()
+  const { sendRequest, activeKind, outcome } = useStoreRequest()
+
+  async function restorePurchase(): Promise<void> {
+    if ((await sendRequest('restore')) === 'ok') showToast(t('restored'))
+  }
+
+  return (
+    <>
+      <ListGroup>
+        {entitlement.premium ? (
+          <ListRow
+            icon="badge-check"
+            label={t('premium')}
+            value={t('premiumActive')}
+          />
+        ) : (
+          <ListRow
+            icon="sparkles"
+            label={t('common:getPremium')}
+            value={t('common:freeUsed', {
+              used: getFreeUsed(entitlement),
+              limit: FREE_RECORDING_LIMIT,
+            })}
+            onPress={() => void openPaywall('settings')}
+          />
+        )}
+        <ListRow
+          icon="refresh-cw"
+          label={t('restore')}
+          trailingIcon={null}
+          isLoading={activeKind === 'restore'}
+          onPress={() => void restorePurchase()}
+        />
+      </ListGroup>
+      <StoreNotice
+        outcome={
+          entitlement.premium && outcome === 'not_owned' ? null : outcome
+        }
+      />
+    </>
+  )
+}
