@@ -1,15 +1,10 @@
 export const transcript = {
   title: 'Transcript',
-  version: { original: 'Original', cleaned: 'Cleaned' },
   transcribe: 'Transcribe',
-  cancel: 'Cancel',
-  close: 'Close',
-  retry: 'Retry',
   intro: {
     original: 'Read the Original as text, made on {{device}}.',
     cleaned: 'Read the Cleaned version as text, made on {{device}}.',
   },
-  device: { iphone: 'this iPhone', other: 'this device' },
   removed:
     'Removed audio has no transcript. Switch to Original or Cleaned to read along.',
   audioUnavailable: 'You can transcribe once the recording has been analyzed.',
@@ -17,8 +12,8 @@ export const transcript = {
     'No speech was found. If someone speaks here, check the language and try again.',
   unreadable: 'The transcript could not be opened. Nothing was deleted.',
   progress: {
-    waiting: 'Waiting to transcribe',
-    running: 'Transcribing {{percent}}',
+    waiting: 'Waiting to transcribe {{version}}',
+    running: 'Transcribing {{version}} {{percent}}',
     paused: 'Paused at {{percent}}',
     label: 'Transcription progress',
     cancel: 'Cancel transcription',
@@ -26,19 +21,17 @@ export const transcript = {
     done: 'Transcript ready',
   },
   failed: {
-    title: 'Transcription stopped',
+    title: '{{version}} transcript stopped',
     discard: 'Discard',
+    storageFull:
+      'Not enough storage to save the transcript. Free up some space and try again.',
   },
-  stale: 'Made with an earlier cleanup setting.',
+  stale: 'The Cleaned transcript was made with an earlier cleanup setting.',
   transcribeAgain: 'Transcribe again',
   offer: {
     message: 'See which words the cleanup changed.',
     original: 'Transcribe Original too',
     cleaned: 'Transcribe Cleaned too',
-  },
-  comparing: {
-    original: 'Transcribing the Original',
-    cleaned: 'Transcribing the Cleaned version',
   },
   segmentHint: 'Moves playback here',
   segmentDifferences: 'Differs: {{words}}',
@@ -57,7 +50,6 @@ export const transcript = {
   },
   search: {
     open: 'Search the transcript',
-    placeholder: 'Search',
     position: '{{position, number}} of {{total, number}}',
     noMatches: 'No matches',
     previous: 'Previous match',
@@ -82,12 +74,10 @@ export const transcript = {
     choose: 'Choose',
     change: 'Language: {{language}}',
     automatic: 'Same as the device',
-    notSupported: 'Not available for transcription',
   },
   setup: {
     download: 'Download',
     continue: 'Continue',
-    checkAgain: 'Check again',
     openSettings: 'Open Settings',
     progress: 'Download progress',
     unsupported_device: {
@@ -155,4 +145,4 @@ export const transcript = {
         'Check the language spoken in this recording. Audio is not sent.',
     },
   },
-}
+} as const

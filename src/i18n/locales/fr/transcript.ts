@@ -1,17 +1,13 @@
+import type { Translation } from '../../translation'
 import type { transcript as english } from '../en/transcript'
 
-export const transcript: typeof english = {
+export const transcript: Translation<typeof english> = {
   title: 'Transcription',
-  version: { original: 'Original', cleaned: 'Nettoyé' },
   transcribe: 'Transcrire',
-  cancel: 'Annuler',
-  close: 'Fermer',
-  retry: 'Réessayer',
   intro: {
     original: 'Lisez le texte de l’original, transcrit sur {{device}}.',
     cleaned: 'Lisez le texte de la version nettoyée, transcrit sur {{device}}.',
   },
-  device: { iphone: 'cet iPhone', other: 'cet appareil' },
   removed:
     'Le son retiré n’a pas de transcription. Passez à Original ou Nettoyé pour suivre le texte.',
   audioUnavailable:
@@ -20,8 +16,8 @@ export const transcript: typeof english = {
     'Aucune parole n’a été détectée. Si quelqu’un parle ici, vérifiez la langue et réessayez.',
   unreadable: 'Impossible d’ouvrir la transcription. Rien n’a été supprimé.',
   progress: {
-    waiting: 'Transcription en attente',
-    running: 'Transcription {{percent}}',
+    waiting: '{{version}}\u00a0: en attente',
+    running: '{{version}}\u00a0: transcription {{percent}}',
     paused: 'En pause à {{percent}}',
     label: 'Progression de la transcription',
     cancel: 'Annuler la transcription',
@@ -29,19 +25,18 @@ export const transcript: typeof english = {
     done: 'Transcription prête',
   },
   failed: {
-    title: 'Transcription interrompue',
+    title: '{{version}}\u00a0: transcription interrompue',
     discard: 'Abandonner',
+    storageFull:
+      'Espace insuffisant pour enregistrer la transcription. Libérez de l’espace et réessayez.',
   },
-  stale: 'Faite avec un ancien réglage de nettoyage.',
+  stale:
+    'La version nettoyée a été transcrite avec un ancien réglage de nettoyage.',
   transcribeAgain: 'Transcrire à nouveau',
   offer: {
     message: 'Voyez quels mots le nettoyage a changés.',
     original: 'Transcrire aussi l’original',
     cleaned: 'Transcrire aussi la version nettoyée',
-  },
-  comparing: {
-    original: 'Transcription de l’original',
-    cleaned: 'Transcription de la version nettoyée',
   },
   segmentHint: 'Place la lecture ici',
   segmentDifferences: 'Diffère\u00a0: {{words}}',
@@ -60,7 +55,6 @@ export const transcript: typeof english = {
   },
   search: {
     open: 'Rechercher dans la transcription',
-    placeholder: 'Rechercher',
     position: '{{position, number}} sur {{total, number}}',
     noMatches: 'Aucun résultat',
     previous: 'Résultat précédent',
@@ -88,12 +82,10 @@ export const transcript: typeof english = {
     choose: 'Choisir',
     change: 'Langue\u00a0: {{language}}',
     automatic: 'Celle de l’appareil',
-    notSupported: 'Indisponible pour la transcription',
   },
   setup: {
     download: 'Télécharger',
     continue: 'Continuer',
-    checkAgain: 'Revérifier',
     openSettings: 'Paramètres',
     progress: 'Progression du téléchargement',
     unsupported_device: {

@@ -1,0 +1,124 @@
+import type { FlashListRef } from '@shopify/flash-list'
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react'
+import { useReducedMotion } from 'react-native-reanimated'
+import {
+  findRowIndex,
+  type TranscriptRow,
+} from '@/features/transcription/transcriptRows'
+
+/** Scroll events this soon after a programmatic scroll are caused by it. */
+const SETTLE_DURATION_MS = 700
+
+/** A revealed row has this share of the visible height above it, as context. */
+const REVEAL_POSITION = 0.2
+
+/** The parts of the list that the toolbar and the floating bar cover. */
+export interface ListInsets {
+  top: number
+  bottom: number
+}
+
+/** The first visible row, by time, so that it can be found in other rows. */
+interface ReadingPosition {
+  timeMs: number
+  /** The distance from the toolbar to the row's top edge. */
+  offset: number
+}
+
+export interface ListScroll {
+  isRowVisible(index: number): boolean
+  /** Scrolls unless the whole row is visible already. */
+  revealRow(index: number): void
+  /** Notes the reading position. Returns false where a scroll was programmatic. */
+  trackScroll(): boolean
+  /** The user's finger ends any programmatic scroll. */
+  handleDragStart(): void
+}
+
+/** Scrolls the list, and restores the reading position when `contentKey` changes. */
+export function useListScroll(
+  listRef: RefObject<FlashListRef<TranscriptRow> | null>,
+  rows: TranscriptRow[],
+  contentKey: string,
+  { top, bottom }: ListInsets
+): ListScroll {
+  const isMotionReduced = useReducedMotion()
+  const readingPositionRef = useRef<ReadingPosition | null>(null)
+  const settleDeadlineRef = useRef(0)
+
+  function getVisibleHeight(): number {
+    return (listRef.current?.getWindowSize().height ?? 0) - top - bottom
+  }
+
+  function measureRow(
+    index: number
+  ): { offset: number; height: number } | null {
+    const list = listRef.current
+    const layout = list?.getLayout(index)
+    if (!list || !layout) return null
+    const y =
+      list.getFirstItemOffset() + layout.y - list.getAbsoluteLastScrollOffset()
+    return { offset: y - top, height: layout.height }
+  }
+
+  function isRowVisible(index: number): boolean {
+    const row = measureRow(index)
+    return (
+      !!row && row.offset >= -1 && row.offset + row.height <= getVisibleHeight()
+    )
+  }
+
+  function setReadingPosition(index: number, offset: number): void {
+    const { startMs, endMs } = rows[index]
+    readingPositionRef.current = { timeMs: (startMs + endMs) / 2, offset }
+  }
+
+  function scrollToRow(index: number, offset: number, animated: boolean): void {
+    settleDeadlineRef.current = Date.now() + SETTLE_DURATION_MS
+    void listRef.current?.scrollToIndex({
+      index,
+      viewOffset: -top - offset,
+      animated,
+    })
+  }
+
+  const restoreReadingPosition = useEffectEvent(() => {
+    const position = readingPositionRef.current
+    if (!position || rows.length === 0) return
+    scrollToRow(
+      Math.max(0, findRowIndex(rows, position.timeMs)),
+      position.offset,
+      false
+    )
+  })
+  useEffect(() => restoreReadingPosition(), [contentKey])
+
+  return {
+    isRowVisible,
+
+    revealRow(index) {
+      if (!rows[index] || isRowVisible(index)) return
+      const offset = Math.max(0, REVEAL_POSITION * getVisibleHeight())
+      setReadingPosition(index, offset)
+      scrollToRow(index, offset, !isMotionReduced)
+    },
+
+    trackScroll() {
+      const list = listRef.current
+      if (!list || rows.length === 0) return false
+      if (Date.now() < settleDeadlineRef.current) return false
+      let index = Math.max(0, list.getFirstVisibleIndex())
+      while (index < rows.length - 1 && (measureRow(index)?.offset ?? 0) < 0)
+        index++
+      const offset = measureRow(index)?.offset ?? 0
+      // Above the first row there is no position to keep.
+      if (index === 0 || !rows[index]) readingPositionRef.current = null
+      else setReadingPosition(index, offset)
+      return true
+    },
+
+    handleDragStart() {
+      settleDeadlineRef.current = 0
+    },
+  }
+}
