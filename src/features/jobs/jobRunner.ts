@@ -53,6 +53,11 @@ export interface JobRunner {
   ): Promise<void>
   /** Resolves once the job, or each job of the recording, has stopped. */
   cancelJobs(recordingId: string, kind?: JobKind): Promise<void>
+  /** Cancels the recording's jobs, and holds new ones back during `action`. */
+  runWithoutJobs(
+    recordingId: string,
+    action: () => Promise<void>
+  ): Promise<void>
   /** Stops all jobs as a process exit would: stored state can resume them. */
   cancelAllJobs(): Promise<void>
 }
@@ -74,6 +79,7 @@ export function createJobRunner({
 }: Pick<Services, 'appLifecycle' | 'wakeLock'>): JobRunner {
   const store = createStore<Record<string, JobState | undefined>>(() => ({}))
   const jobs = new Map<string, Job>()
+  const blockedRecordingIds = new Set<string>()
 
   function updateJob(key: string, changes: Partial<JobState>): void {
     const state = store.getState()[key]
@@ -103,11 +109,13 @@ export function createJobRunner({
     throwIfCancelled(signal)
   }
 
-  function canStartJob(key: string, kind: JobKind): boolean {
-    const queue = QUEUES.find(({ kinds }) => kinds.includes(kind))
+  function canStartJob(key: string): boolean {
+    const job = jobs.get(key)
+    if (!job || blockedRecordingIds.has(job.recordingId)) return false
+    const queue = QUEUES.find(({ kinds }) => kinds.includes(job.kind))
     if (!queue) return true
     return [...jobs]
-      .filter(([, job]) => queue.kinds.includes(job.kind))
+      .filter(([, { kind }]) => queue.kinds.includes(kind))
       .slice(0, queue.concurrency)
       .some(([queuedKey]) => queuedKey === key)
   }
@@ -144,6 +152,14 @@ export function createJobRunner({
     await Promise.allSettled(stoppedJobs.map(({ completion }) => completion))
   }
 
+  function cancelJobs(recordingId: string, kind?: JobKind): Promise<void> {
+    return stopJobs(
+      [...jobs.values()].filter(
+        (job) => job.recordingId === recordingId && (!kind || job.kind === kind)
+      )
+    )
+  }
+
   return {
     store,
 
@@ -160,10 +176,7 @@ export function createJobRunner({
 
       const controller = new AbortController()
       const { signal } = controller
-      const completion = waitUntil(
-        () => jobs.has(key) && canStartJob(key, kind),
-        signal
-      )
+      const completion = waitUntil(() => canStartJob(key), signal)
         .then(() => {
           updateJob(key, { phase: 'running' })
           return run(createContext(key, signal))
@@ -179,13 +192,19 @@ export function createJobRunner({
       return completion
     },
 
-    cancelJobs: (recordingId, kind) =>
-      stopJobs(
-        [...jobs.values()].filter(
-          (job) =>
-            job.recordingId === recordingId && (!kind || job.kind === kind)
-        )
-      ),
+    cancelJobs,
+
+    async runWithoutJobs(recordingId, action) {
+      blockedRecordingIds.add(recordingId)
+      try {
+        await cancelJobs(recordingId)
+        await action()
+      } finally {
+        blockedRecordingIds.delete(recordingId)
+        // An empty update makes the waiting jobs check again.
+        store.setState({})
+      }
+    },
 
     cancelAllJobs: () => stopJobs([...jobs.values()]),
   }

@@ -101,15 +101,15 @@ export function createRecordingActions(
     renameRecording: (id, title) =>
       library.updateRecording(id, () => ({ title: title.trim() })),
 
-    async deleteRecording(id) {
-      await jobs.cancelJobs(id)
-      // Deleting these first frees the space that a full disk needs to write.
-      await deleteDerivedFiles(id)
-      if (library.getRecording(id)?.countedAgainstFree) {
-        await premium.countRecordings([id])
-      }
-      await library.removeRecording(id)
-    },
+    deleteRecording: (id) =>
+      jobs.runWithoutJobs(id, async () => {
+        // Deleting these first frees the space that a full disk needs to write.
+        await deleteDerivedFiles(id)
+        if (library.getRecording(id)?.countedAgainstFree) {
+          await premium.countRecordings([id])
+        }
+        await library.removeRecording(id)
+      }),
 
     async freeUpSpace(id) {
       const recording = library.getRecording(id)
@@ -117,8 +117,10 @@ export function createRecordingActions(
       // Rejects when the source is gone: the decoded audio is then the only copy.
       await fileStorage.getFileSize(getSourceUri(fileStorage, recording))
       if (jobs.hasJobs(id)) throw new Error(`recording ${id} has a running job`)
-      await deleteDerivedFiles(id)
-      await library.forceUpdateRecording(id, () => UNANALYZED_FIELDS)
+      await jobs.runWithoutJobs(id, async () => {
+        await deleteDerivedFiles(id)
+        await library.forceUpdateRecording(id, () => UNANALYZED_FIELDS)
+      })
     },
 
     async getStorageUsage() {
