@@ -2,6 +2,7 @@
 const transformedPackages = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
+  '@mediabunny',
   '@react-navigation',
   '@shopify/flash-list',
   'onnx-buf',
@@ -29,6 +30,7 @@ const nodeOptions = {
         configFile: false,
         presets: ['@babel/preset-typescript'],
         plugins: [
+          '@babel/plugin-transform-dynamic-import',
           '@babel/plugin-transform-export-namespace-from',
           '@babel/plugin-transform-modules-commonjs',
         ],

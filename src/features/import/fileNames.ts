@@ -1,4 +1,5 @@
-const EXTENSION_PATTERN = /\.[a-z0-9]{0,4}[a-z][a-z0-9]?$/i
+/** Two to four characters with a letter, so that "Notes 2027.01" keeps its end. */
+const EXTENSION_PATTERN = /\.(?=\d*[a-z])[a-z\d]{2,4}$/i
 
 /** Returns `name` without its extension; empty when the file has no name. */
 export function getTitleFromFileName(name: string | null): string {

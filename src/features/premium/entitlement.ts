@@ -2,6 +2,8 @@ import { z } from 'zod'
 
 export const FREE_RECORDING_LIMIT = 10
 
+export const ENTITLEMENT_KEY = 'entitlement'
+
 export const entitlementSchema = z.object({
   premium: z.boolean(),
   purchasedAt: z.iso.datetime().nullable(),

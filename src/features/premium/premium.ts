@@ -8,6 +8,7 @@ import type {
 } from '@/services/billing'
 import type { Services } from '@/services/services'
 import {
+  ENTITLEMENT_KEY,
   entitlementSchema,
   FREE_ENTITLEMENT,
   type Entitlement,
@@ -43,7 +44,7 @@ export function createPremium({
 >): Premium {
   const { store, load, update } = createPersistedStore(
     keyValueStorage,
-    'entitlement',
+    ENTITLEMENT_KEY,
     entitlementSchema,
     FREE_ENTITLEMENT
   )
