@@ -7,11 +7,11 @@ import {
   buildReverseBytes,
   buildSanitizeFloats,
 } from './conversionGraphs'
+import { buildBinWindows } from './histogramGraph'
 import {
   buildMeasureCleanup,
   buildMeasureOriginal,
   buildMixPowers,
-  buildRankWindows,
 } from './levelGraphs'
 import { addVersionMix, SAMPLE_FORMATS } from './nodes'
 
@@ -53,7 +53,7 @@ export function buildPcmGraphs(): GraphFiles {
   addGraph('narrow_floats', buildNarrowFloats)
   addGraph('sanitize_floats', buildSanitizeFloats)
   addGraph('mix_powers', buildMixPowers)
-  addGraph('rank_windows', buildRankWindows)
+  addGraph('bin_windows', buildBinWindows)
   addGraphPerFormat('decode_integers', buildDecodeIntegers)
   addGraphPerFormat('measure_original', buildMeasureOriginal)
   addGraphPerFormat('measure_cleanup', buildMeasureCleanup)

@@ -1,6 +1,6 @@
 import type { SampleFormat } from '@/services/audioCodecs'
 import type { GraphBuilder, Value } from '../onnx/graphBuilder'
-import { convertToFloat, weightColumns } from './nodes'
+import { convertToFloat, maskAbove, weightColumns } from './nodes'
 
 // The axes of the windows inside a graph.
 const CHANNEL_AXIS = 0
@@ -10,9 +10,6 @@ const FRAME_AXIS = 2
 /** A channel 20 dB below a window's loudest one does not dilute its mean. */
 const MIN_LIVE_POWER_RATIO = 0.01
 
-/** The whole windows that 2 s contain at any alignment and sample rate. */
-const MIN_SILENT_RUN_WINDOWS = 98
-
 function reduce(
   builder: GraphBuilder,
   operator: 'ReduceMean' | 'ReduceSum' | 'ReduceMax',
@@ -20,15 +17,6 @@ function reduce(
   axis: number
 ): Value {
   return builder.addNode(operator, [value, builder.addIntegers([axis])])
-}
-
-/** Returns 1 where `value` exceeds `threshold`, and 0 elsewhere. */
-function maskAbove(
-  builder: GraphBuilder,
-  value: Value,
-  threshold = builder.addScalar(0)
-): Value {
-  return builder.cast(builder.addNode('Greater', [value, threshold]), 'float32')
 }
 
 /** Sums `value` along `axis` and divides by the ones in `mask`, or by 1. */
@@ -127,46 +115,4 @@ export function buildMixPowers(builder: GraphBuilder): void {
   // Rounding can leave a power just below zero.
   const powers = builder.addNode('Relu', [sums])
   builder.addOutput('powers', 'float32', ['windows'], powers)
-}
-
-/** Returns 0 for the windows in a long run of digital silence, else 1. */
-function maskLongSilence(builder: GraphBuilder, powers: Value): Value {
-  const padCount = MIN_SILENT_RUN_WINDOWS - 1
-  const maxPool = { kernel_shape: [MIN_SILENT_RUN_WINDOWS] }
-  const signalMask = builder.addNode('Pad', [
-    builder.reshape(maskAbove(builder, powers), [1, 1, -1]),
-    builder.addIntegers([0, 0, padCount, 0, 0, padCount]),
-    builder.addScalar(1),
-  ])
-  // A morphological closing: a sliding maximum, then a sliding minimum.
-  const dilated = builder.addNode('MaxPool', [signalMask], maxPool)
-  const negated = builder.addNode('Neg', [dilated])
-  const eroded = builder.addNode('MaxPool', [negated], maxPool)
-  return builder.reshape(builder.addNode('Neg', [eroded]), [-1])
-}
-
-/**
- * Sorts windows by descending `powers`. Those in long digital silence of the
- * original come last, after the first `rankedCount`.
- */
-export function buildRankWindows(builder: GraphBuilder): void {
-  const shape = ['windows']
-  const powers = builder.addInput('powers', 'float32', shape)
-  const originalPowers = builder.addInput('originalPowers', 'float32', shape)
-  const mask = maskLongSilence(builder, originalPowers)
-  const keys = builder.addNode('Where', [
-    builder.cast(mask, 'bool'),
-    powers,
-    builder.addScalar(-1),
-  ])
-  const [sortedPowers, indices] = builder.addMultiOutputNode(
-    'TopK',
-    [keys, builder.addNode('Shape', [keys])],
-    2
-  )
-  const gathered = builder.addNode('Gather', [originalPowers, indices])
-  const rankedCount = reduce(builder, 'ReduceSum', mask, 0)
-  builder.addOutput('rankedPowers', 'float32', shape, sortedPowers)
-  builder.addOutput('rankedOriginalPowers', 'float32', shape, gathered)
-  builder.addOutput('rankedCount', 'float32', [1], rankedCount)
 }

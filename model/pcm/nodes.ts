@@ -15,6 +15,15 @@ export function clip(
   return builder.addNode('Clip', [value, ...bounds])
 }
 
+/** Returns 1 where `value` exceeds `threshold`, and 0 elsewhere. */
+export function maskAbove(
+  builder: GraphBuilder,
+  value: Value,
+  threshold = builder.addScalar(0)
+): Value {
+  return builder.cast(builder.addNode('Greater', [value, threshold]), 'float32')
+}
+
 /** Returns the dot product of each row of the matrix `rows` with `weights`. */
 export function weightColumns(
   builder: GraphBuilder,

@@ -9,7 +9,7 @@ const dataDirectory = process.env.EVALUATION_DATA_DIRECTORY
 if (!dataDirectory) throw new Error('EVALUATION_DATA_DIRECTORY is not set')
 const formatsDirectory = join(dataDirectory, 'formats')
 
-// FFmpeg 5 reads the samples of these big-endian files as little-endian.
+// FFmpeg 5 cannot open these big-endian files.
 const LITTLE_ENDIAN_EQUIVALENTS = {
   'scipy/test-44100Hz-2ch-32bit-float-be.wav':
     'scipy/test-44100Hz-2ch-32bit-float-le.wav',

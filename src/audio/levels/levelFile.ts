@@ -8,6 +8,9 @@ import type { MeasuredPcmFile } from '../recordingAudio'
 
 const MAX_BLOCK_SAMPLES = 1 << 19
 
+/** Bounds one graph run over a level file, to about 11 minutes of audio. */
+export const MAX_BLOCK_WINDOWS = 1 << 15
+
 /**
  * A level file has one row of float32 means per window: `original²`, and in a
  * cleanup's file also `original × denoised` and `denoised²`.

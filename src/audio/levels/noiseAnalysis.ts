@@ -1,32 +1,19 @@
 import type { AudioServices } from '@/services/services'
 import type { MeasuredPcmFile, RecordingAudio } from '../recordingAudio'
-import { rankWindows } from './rankWindows'
+import {
+  buildLevelHistogram,
+  getPercentileDbfs,
+  MIN_LEVEL_DBFS,
+} from './levelHistogram'
 import { readWindowPowers } from './windowLevels'
 
 const NOISE_PERCENTILE = 10
 const SPEECH_PERCENTILE = 90
-const MIN_LEVEL_DBFS = -120
 
 export interface NoiseMeasurement {
   noiseFloorDbfs: number
   snrDb: number
   isSilent: boolean
-}
-
-function convertToDbfs(power: number): number {
-  return Math.max(10 * Math.log10(power), MIN_LEVEL_DBFS)
-}
-
-/** Returns the level at `percentile` (0 to 100), interpolated between ranks. */
-function getPercentileDbfs(
-  descendingPowers: Float32Array,
-  percentile: number
-): number {
-  if (descendingPowers.length === 0) return MIN_LEVEL_DBFS
-  const rank = (1 - percentile / 100) * (descendingPowers.length - 1)
-  const upperDbfs = convertToDbfs(descendingPowers[Math.floor(rank)])
-  const lowerDbfs = convertToDbfs(descendingPowers[Math.ceil(rank)])
-  return upperDbfs + (rank % 1) * (lowerDbfs - upperDbfs)
 }
 
 export async function measureNoise(
@@ -35,13 +22,16 @@ export async function measureNoise(
 ): Promise<NoiseMeasurement> {
   const audio = { original, denoised: null, dryGain: 1 }
   const powers = await readWindowPowers(services, audio, 'original')
-  const ranked = await rankWindows(services.inferenceRuntime, powers, powers)
-  const noiseFloorDbfs = getPercentileDbfs(ranked.powers, NOISE_PERCENTILE)
-  const speechDbfs = getPercentileDbfs(ranked.powers, SPEECH_PERCENTILE)
+  const histogram = await buildLevelHistogram(
+    services.inferenceRuntime,
+    powers,
+    powers
+  )
+  const noiseFloorDbfs = getPercentileDbfs(histogram, NOISE_PERCENTILE)
   return {
     noiseFloorDbfs,
-    snrDb: speechDbfs - noiseFloorDbfs,
-    isSilent: getPercentileDbfs(ranked.powers, 100) === MIN_LEVEL_DBFS,
+    snrDb: getPercentileDbfs(histogram, SPEECH_PERCENTILE) - noiseFloorDbfs,
+    isSilent: getPercentileDbfs(histogram, 100) === MIN_LEVEL_DBFS,
   }
 }
 
@@ -50,10 +40,10 @@ export async function measureCleanedNoiseFloor(
   services: AudioServices,
   audio: RecordingAudio
 ): Promise<number> {
-  const { powers } = await rankWindows(
+  const histogram = await buildLevelHistogram(
     services.inferenceRuntime,
     await readWindowPowers(services, audio, 'cleaned'),
     await readWindowPowers(services, audio, 'original')
   )
-  return getPercentileDbfs(powers, NOISE_PERCENTILE)
+  return getPercentileDbfs(histogram, NOISE_PERCENTILE)
 }

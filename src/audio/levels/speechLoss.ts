@@ -1,18 +1,16 @@
 import type { AudioServices } from '@/services/services'
 import type { MeasuredPcmFile } from '../recordingAudio'
 import { getMixGains } from '../versionMix'
-import { rankWindows } from './rankWindows'
+import {
+  buildLevelHistogram,
+  countWindows,
+  getMeanPower,
+} from './levelHistogram'
 import { readMixPowers } from './windowLevels'
 
 const SPEECH_FRACTION = 0.1
 const NOISE_FRACTION = 0.2
 const MIN_POWER = 1e-12
-
-function getMean(values: Float32Array): number {
-  let sum = 0
-  for (let index = 0; index < values.length; index++) sum += values[index]
-  return sum / Math.max(values.length, 1)
-}
 
 /**
  * Returns the dB of speech that denoising took, never below 0. Speech is the
@@ -22,17 +20,20 @@ export async function measureSpeechLoss(
   services: AudioServices,
   denoised: MeasuredPcmFile
 ): Promise<number> {
-  const { powers, originalPowers } = await rankWindows(
+  const histogram = await buildLevelHistogram(
     services.inferenceRuntime,
     await readMixPowers(services, denoised, getMixGains('cleaned', 0)),
     await readMixPowers(services, denoised, getMixGains('original', 0))
   )
-  const speechCount = Math.ceil(SPEECH_FRACTION * powers.length)
-  const noiseCount = Math.ceil(NOISE_FRACTION * powers.length)
-  const noisePower = getMean(originalPowers.subarray(-noiseCount))
+  const count = countWindows(histogram)
+  if (count === 0) return 0
+
+  const speechRanks = [(1 - SPEECH_FRACTION) * count, count] as const
+  const noiseRanks = [0, NOISE_FRACTION * count] as const
   const speechPower =
-    getMean(originalPowers.subarray(0, speechCount)) - noisePower
-  const keptPower = getMean(powers.subarray(0, speechCount))
+    getMeanPower(histogram, 'originalPowerSums', ...speechRanks) -
+    getMeanPower(histogram, 'originalPowerSums', ...noiseRanks)
+  const keptPower = getMeanPower(histogram, 'powerSums', ...speechRanks)
   const lossRatio = speechPower / Math.max(keptPower, MIN_POWER)
   return 10 * Math.log10(Math.max(lossRatio, 1))
 }

@@ -5,7 +5,7 @@ import type {
   RecordingAudio,
 } from '../recordingAudio'
 import { getDenoisedFile, getMixGains, type MixGains } from '../versionMix'
-import { getWindowCount, readLevels } from './levelFile'
+import { getWindowCount, MAX_BLOCK_WINDOWS, readLevels } from './levelFile'
 
 /** Returns the power per window of any mix of the original and `denoised`. */
 export async function readMixPowers(
@@ -15,23 +15,28 @@ export async function readMixPowers(
   startWindow = 0,
   windowCount = getWindowCount(denoised)
 ): Promise<Float32Array> {
-  const levels = await readLevels(
-    fileStorage,
-    denoised,
-    'cleanup',
-    startWindow,
-    windowCount
-  )
   const weights = Float32Array.of(
     originalGain ** 2,
     2 * originalGain * denoisedGain,
     denoisedGain ** 2
   )
-  const { powers } = await inferenceRuntime.runGraph('mix_powers', {
-    levels: { data: levels, dims: [windowCount, weights.length] },
-    weights: { data: weights, dims: [weights.length] },
-  })
-  return powers.data as Float32Array
+  const powers = new Float32Array(windowCount)
+  for (let offset = 0; offset < windowCount; offset += MAX_BLOCK_WINDOWS) {
+    const rowCount = Math.min(MAX_BLOCK_WINDOWS, windowCount - offset)
+    const levels = await readLevels(
+      fileStorage,
+      denoised,
+      'cleanup',
+      startWindow + offset,
+      rowCount
+    )
+    const outputs = await inferenceRuntime.runGraph('mix_powers', {
+      levels: { data: levels, dims: [rowCount, weights.length] },
+      weights: { data: weights, dims: [weights.length] },
+    })
+    powers.set(outputs.powers.data as Float32Array, offset)
+  }
+  return powers
 }
 
 /** Returns the mean square of each 20 ms window; 0 outside the recording. */
