@@ -7,7 +7,7 @@ export function addCellsInput(graph: GraphBuilder): Value {
 
 export function addReduction(
   graph: GraphBuilder,
-  operator: 'ReduceSum' | 'ReduceMean' | 'ReduceMax',
+  operator: 'ReduceSum' | 'ReduceMean' | 'ReduceMax' | 'ReduceMin',
   value: Value,
   axis: number
 ): Value {

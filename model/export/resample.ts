@@ -17,62 +17,70 @@ function addChebyshevBasis(graph: GraphBuilder, x: Value): Value {
   return graph.concat(terms, 0)
 }
 
-/** A Farrow resampler; `resampleSource` describes its inputs. */
-export function buildResampleGraph(): GraphBuilder {
-  const graph = new GraphBuilder()
-  const source = graph.addInput('source', 'float32', [
-    'channels',
-    'sourceFrames',
-  ])
-  const coefficients = graph.addInput('coefficients', 'float32', [
-    TERM_COUNT,
-    1,
-    'taps',
-  ])
-  const [firstPosition, frameCount, sourceRate, targetRate] = [
+/** Returns each output frame's row, and its position in that row from −1 to 1. */
+function addOutputPositions(graph: GraphBuilder): {
+  rowIndices: Value
+  offsets: Value
+} {
+  const [firstPosition, positionStep, rowLength, frameCount] = [
     'firstPosition',
+    'positionStep',
+    'rowLength',
     'frameCount',
-    'sourceRate',
-    'targetRate',
   ].map((name) => graph.cast(graph.addInput(name, 'int32', []), 'int64'))
-
   const endPosition = graph.addNode('Add', [
     firstPosition,
-    graph.addNode('Mul', [frameCount, sourceRate]),
+    graph.addNode('Mul', [frameCount, positionStep]),
   ])
   const positions = graph.addNode('Range', [
     firstPosition,
     endPosition,
-    sourceRate,
+    positionStep,
   ])
-  const sourceFrames = graph.addNode('Div', [positions, targetRate])
+  const rowIndices = graph.addNode('Div', [positions, rowLength])
   const remainders = graph.addNode('Sub', [
     positions,
-    graph.addNode('Mul', [sourceFrames, targetRate]),
+    graph.addNode('Mul', [rowIndices, rowLength]),
   ])
   const fractions = graph.addNode('Div', [
     graph.cast(remainders, 'float32'),
-    graph.cast(targetRate, 'float32'),
+    graph.cast(rowLength, 'float32'),
   ])
-  const centeredFractions = graph.addNode('Sub', [
+  const offsets = graph.addNode('Sub', [
     graph.addNode('Add', [fractions, fractions]),
     graph.addScalar(1),
   ])
-  const basis = addChebyshevBasis(
-    graph,
-    graph.reshape(centeredFractions, [1, -1])
-  )
+  return { rowIndices, offsets }
+}
 
-  const filtered = graph.addNode('Conv', [
-    graph.reshape(source, [0, 1, -1]),
-    coefficients,
+/** Runs the filter of `designResamplingFilter` for `resampleSource`. */
+export function buildResampleGraph(): GraphBuilder {
+  const graph = new GraphBuilder()
+  const rows = graph.addInput('rows', 'float32', [
+    'channels',
+    'rows',
+    'rowFrames',
   ])
-  // Gather copies whole rows much faster than single samples.
-  const rows = graph.addNode('Gather', [
-    graph.transpose(filtered, [2, 0, 1]),
-    sourceFrames,
+  const coefficients = graph.addInput('coefficients', 'float32', [
+    TERM_COUNT,
+    'filterRows',
+    'rowFrames',
   ])
-  const terms = graph.addNode('Mul', [graph.transpose(rows, [1, 2, 0]), basis])
+  const { rowIndices, offsets } = addOutputPositions(graph)
+
+  const rowSeries = graph.addNode('Conv', [
+    graph.transpose(rows, [0, 2, 1]),
+    graph.transpose(coefficients, [0, 2, 1]),
+  ])
+  // Gather copies a whole row's terms much faster than single values.
+  const frameSeries = graph.addNode('Gather', [
+    graph.transpose(rowSeries, [2, 0, 1]),
+    rowIndices,
+  ])
+  const terms = graph.addNode('Mul', [
+    graph.transpose(frameSeries, [1, 2, 0]),
+    addChebyshevBasis(graph, graph.reshape(offsets, [1, -1])),
+  ])
   const samples = graph.addNode('ReduceSum', [terms, graph.addIntegers([1])], {
     keepdims: 0,
   })

@@ -2,7 +2,7 @@ import type { GraphBuilder, Value } from '../onnx/graphBuilder'
 import { addReduction } from './cells'
 
 const PHASE_COUNT = 4
-const TAP_COUNT = 12
+const TAP_COUNT = 16
 
 function getSinc(time: number): number {
   return time === 0 ? 1 : Math.sin(Math.PI * time) / (Math.PI * time)
@@ -21,7 +21,7 @@ function designOversamplingFilters(): number[] {
 
 /**
  * Returns each cell's peak over all channels, between samples included. The
- * first and last values lack their neighbours.
+ * first and last values lack their neighbors.
  */
 export function addTruePeaks(graph: GraphBuilder, cells: Value): Value {
   const filters = graph.addFloats(designOversamplingFilters(), [
@@ -35,12 +35,16 @@ export function addTruePeaks(graph: GraphBuilder, cells: Value): Value {
     { auto_pad: 'SAME_UPPER' }
   )
   const phaseCells = graph.addNode('Reshape', [
-    graph.addNode('Abs', [oversampled]),
+    oversampled,
     graph.concat(
       [graph.addIntegers([-1]), graph.addNode('Shape', [cells], { start: 1 })],
       0
     ),
   ])
-  const phasePeaks = addReduction(graph, 'ReduceMax', phaseCells, 2)
+  // Two reductions are faster than taking the magnitude of every value.
+  const phasePeaks = graph.addNode('Max', [
+    addReduction(graph, 'ReduceMax', phaseCells, 2),
+    graph.addNode('Neg', [addReduction(graph, 'ReduceMin', phaseCells, 2)]),
+  ])
   return graph.reshape(addReduction(graph, 'ReduceMax', phasePeaks, 0), [-1])
 }

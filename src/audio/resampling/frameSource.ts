@@ -5,7 +5,7 @@ import type { Tensor } from '@/services/inferenceRuntime'
 import type { AudioServices } from '@/services/services'
 
 const MAX_BLOCK_DURATION_SEC = 5
-const MAX_BLOCK_SAMPLE_COUNT = 2 ** 20
+const MAX_BLOCK_SAMPLE_COUNT = 2 ** 19
 
 export interface StreamFormat {
   sampleRate: number

@@ -15,7 +15,7 @@ function createIntegerScalar(value: number): Tensor {
 
 /**
  * Output frame `n` is the band-limited source at `n × sourceRate / targetRate`.
- * Positions are exact integers in units of `1 / targetRate`, so none drifts.
+ * Positions are integers, in `1 / targetRate` of a source frame, so none drifts.
  */
 export function resampleSource(
   inferenceRuntime: InferenceRuntime,
@@ -24,7 +24,9 @@ export function resampleSource(
 ): FrameSource {
   const sourceRate = source.sampleRate
   if (sourceRate === targetRate) return source
-  const filter = designResamplingFilter(sourceRate, targetRate)
+  const { rowFrameCount, leadingRowCount, rowCount, coefficients } =
+    designResamplingFilter(sourceRate, targetRate)
+  const rowLength = rowFrameCount * targetRate
   return {
     ...source,
     sampleRate: targetRate,
@@ -32,20 +34,25 @@ export function resampleSource(
     async readFrames({ startFrame, frameCount }) {
       const firstPosition = startFrame * sourceRate
       const lastPosition = firstPosition + (frameCount - 1) * sourceRate
-      const firstSourceFrame = Math.floor(firstPosition / targetRate)
-      const lastSourceFrame = Math.floor(lastPosition / targetRate)
+      const firstRow = Math.floor(firstPosition / rowLength)
+      const readRowCount =
+        Math.floor(lastPosition / rowLength) - firstRow + rowCount
+      const { data } = await source.readFrames({
+        startFrame: (firstRow - leadingRowCount) * rowFrameCount,
+        frameCount: readRowCount * rowFrameCount,
+      })
       const { samples } = await inferenceRuntime.runGraph('resample', {
-        source: await source.readFrames({
-          startFrame: firstSourceFrame - filter.leadingTapCount,
-          frameCount: lastSourceFrame - firstSourceFrame + filter.tapCount,
-        }),
-        coefficients: filter.coefficients,
+        rows: {
+          data,
+          dims: [source.channelCount, readRowCount, rowFrameCount],
+        },
+        coefficients,
         firstPosition: createIntegerScalar(
-          firstPosition - firstSourceFrame * targetRate
+          firstPosition - firstRow * rowLength
         ),
+        positionStep: createIntegerScalar(sourceRate),
+        rowLength: createIntegerScalar(rowLength),
         frameCount: createIntegerScalar(frameCount),
-        sourceRate: createIntegerScalar(sourceRate),
-        targetRate: createIntegerScalar(targetRate),
       })
       return samples
     },

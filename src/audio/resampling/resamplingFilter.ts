@@ -1,6 +1,6 @@
 import type { Tensor } from '@/services/inferenceRuntime'
 
-/** The Chebyshev terms that interpolate the filter between two source frames. */
+/** The Chebyshev terms that interpolate the filter across one row. */
 export const TERM_COUNT = 7
 
 /** Half the filter's length, in frames of the lower rate. */
@@ -19,28 +19,36 @@ function getImpulseResponse(time: number): number {
 }
 
 export interface ResamplingFilter {
-  /** [term, 1, tap] */
+  /**
+   * The source frames that fit in one target frame, and at least 1. The filter
+   * runs once per row of this many frames.
+   */
+  rowFrameCount: number
+  /** The rows that the filter spans before an output's row, and in all. */
+  leadingRowCount: number
+  rowCount: number
+  /** [term, row, frame] */
   coefficients: Tensor
-  tapCount: number
-  /** The taps before the source frame at or before an output's position. */
-  leadingTapCount: number
 }
 
 /**
- * Designs a Farrow filter: each tap is a Chebyshev series in the fractional
- * position of the output, so one filter serves any ratio of rates.
+ * Designs a Farrow filter: each tap is a Chebyshev series in the output's
+ * fractional position within its row, so one filter serves any ratio of rates.
  */
 export function designResamplingFilter(
   sourceRate: number,
   targetRate: number
 ): ResamplingFilter {
   const scale = Math.min(1, targetRate / sourceRate)
-  const tapCount = 2 * Math.ceil(HALF_LENGTH / scale)
-  const leadingTapCount = tapCount / 2 - 1
+  const rowFrameCount = Math.max(1, Math.floor(sourceRate / targetRate))
+  const leadingRowCount = Math.ceil(HALF_LENGTH / scale / rowFrameCount)
+  const rowCount = 2 * leadingRowCount + 1
+  const tapCount = rowCount * rowFrameCount
   const data = new Float32Array(TERM_COUNT * tapCount)
   for (let node = 0; node < TERM_COUNT; node++) {
     const angle = (Math.PI * (node + 0.5)) / TERM_COUNT
-    const position = leadingTapCount + (Math.cos(angle) + 1) / 2
+    const fraction = (Math.cos(angle) + 1) / 2
+    const position = (leadingRowCount + fraction) * rowFrameCount
     for (let tap = 0; tap < tapCount; tap++) {
       const response = scale * getImpulseResponse(scale * (tap - position))
       for (let term = 0; term < TERM_COUNT; term++) {
@@ -50,6 +58,6 @@ export function designResamplingFilter(
       }
     }
   }
-  const coefficients = { data, dims: [TERM_COUNT, 1, tapCount] }
-  return { coefficients, tapCount, leadingTapCount }
+  const coefficients = { data, dims: [TERM_COUNT, rowCount, rowFrameCount] }
+  return { rowFrameCount, leadingRowCount, rowCount, coefficients }
 }
