@@ -4,6 +4,7 @@ import {
   ModelProtoSchema,
   TensorProto_DataType as DataType,
   type AttributeProtoSchema,
+  type GraphProtoSchema,
   type NodeProtoSchema,
   type TensorProtoSchema,
   type ValueInfoProtoSchema,
@@ -35,7 +36,8 @@ export type Value = string
 export type Shape = (number | string)[]
 
 /** A number is an INT attribute; write `{ float }` for a FLOAT one. */
-export type Attribute = number | number[] | string | { float: number }
+export type Attribute =
+  number | number[] | string | { float: number } | GraphBuilder
 
 export type Attributes = Record<string, Attribute>
 
@@ -54,6 +56,9 @@ function encodeAttribute(
   }
   if (Array.isArray(value)) {
     return { name, type: AttributeType.INTS, ints: value.map(BigInt) }
+  }
+  if (value instanceof GraphBuilder) {
+    return { name, type: AttributeType.GRAPH, g: value.encodeGraph(name) }
   }
   return { name, type: AttributeType.FLOAT, f: value.float }
 }
@@ -80,6 +85,9 @@ export class GraphBuilder {
   private readonly constants: MessageInitShape<typeof TensorProtoSchema>[] = []
   private readonly nodes: MessageInitShape<typeof NodeProtoSchema>[] = []
 
+  /** A subgraph needs a `namePrefix`, since it shares its parent's namespace. */
+  constructor(private readonly namePrefix = '') {}
+
   addInput(name: string, elementType: ElementType, shape: Shape): Value {
     this.inputs.push(encodeValueInfo(name, elementType, shape))
     return name
@@ -100,7 +108,7 @@ export class GraphBuilder {
     data: ArrayBufferView,
     shape: number[]
   ): Value {
-    const name = `constant_${this.constants.length}`
+    const name = `${this.namePrefix}constant_${this.constants.length}`
     this.constants.push({
       name,
       dataType: ELEMENT_TYPES[elementType],
@@ -140,7 +148,7 @@ export class GraphBuilder {
   ): Value[] {
     const separatorIndex = operator.lastIndexOf('.')
     const opType = operator.slice(separatorIndex + 1)
-    const name = `${opType}_${this.nodes.length}`
+    const name = `${this.namePrefix}${opType}_${this.nodes.length}`
     const outputs = Array.from(
       { length: outputCount },
       (_, index) => `${name}_${index}`
@@ -185,17 +193,21 @@ export class GraphBuilder {
     return this.addNode('Concat', values, { axis })
   }
 
+  encodeGraph(name: string): MessageInitShape<typeof GraphProtoSchema> {
+    return {
+      name,
+      input: this.inputs,
+      output: this.outputs,
+      initializer: this.constants,
+      node: this.nodes,
+    }
+  }
+
   serialize(graphName: string): Uint8Array {
     const model = create(ModelProtoSchema, {
       irVersion: IR_VERSION,
       opsetImport: OPSET_IMPORTS,
-      graph: {
-        name: graphName,
-        input: this.inputs,
-        output: this.outputs,
-        initializer: this.constants,
-        node: this.nodes,
-      },
+      graph: this.encodeGraph(graphName),
     })
     return toBinary(ModelProtoSchema, model)
   }
