@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Stillvoice</string>
+    <string name="app_name" translatable="false">Stillvoice</string>
 </resources>
