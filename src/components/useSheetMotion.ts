@@ -6,6 +6,7 @@ import {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { motion } from '@/theme'
@@ -28,6 +29,27 @@ interface SheetMotionOptions {
   /** A body that scrolls leaves its drags to the scroll view. */
   canBodyScroll: boolean
   onClose(): void
+}
+
+function useDrag(
+  offset: SharedValue<number>,
+  slideOut: () => void,
+  isEnabled: boolean
+): PanGesture {
+  return usePanGesture({
+    enabled: isEnabled,
+    activeOffsetY: DRAG_SLOP,
+    onUpdate: ({ translationY }) => {
+      offset.set(Math.max(translationY, 0))
+    },
+    onDeactivate: ({ velocityY }) => {
+      if (offset.get() > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) {
+        slideOut()
+      } else {
+        offset.set(withTiming(0, { duration: motion.durationMs }))
+      }
+    },
+  })
 }
 
 export function useSheetMotion({
@@ -56,31 +78,12 @@ export function useSheetMotion({
     )
   }
 
-  const dragConfig = {
-    activeOffsetY: DRAG_SLOP,
-    onUpdate: ({ translationY }: { translationY: number }) => {
-      'worklet'
-      offset.set(Math.max(translationY, 0))
-    },
-    onDeactivate: ({ velocityY }: { velocityY: number }) => {
-      'worklet'
-      if (offset.get() > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) {
-        slideOut()
-      } else {
-        offset.set(withTiming(0, { duration: motion.durationMs }))
-      }
-    },
-  }
-
   return {
     style: useAnimatedStyle<ViewStyle>(() => ({
       transform: [{ translateY: offset.get() }],
     })),
-    headerDrag: usePanGesture({ ...dragConfig, enabled: !isCentered }),
-    bodyDrag: usePanGesture({
-      ...dragConfig,
-      enabled: !isCentered && !canBodyScroll,
-    }),
+    headerDrag: useDrag(offset, slideOut, !isCentered),
+    bodyDrag: useDrag(offset, slideOut, !isCentered && !canBodyScroll),
     dismiss: () => (isCentered ? onClose() : slideOut()),
   }
 }

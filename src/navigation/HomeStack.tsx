@@ -11,7 +11,14 @@ import { useLayoutClass } from '@/theme'
  */
 export const HomeStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
-  screens: { Library: LibraryScreen, Recording: RecordingScreen },
+  screens: {
+    Library: LibraryScreen,
+    Recording: {
+      screen: RecordingScreen,
+      // A back swipe from anywhere would compete with scrubbing the waveform.
+      options: { fullScreenGestureEnabled: false },
+    },
+  },
 }).with(function Home({ Navigator }) {
   const { isWide } = useLayoutClass()
   useImportSheet()

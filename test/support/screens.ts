@@ -1,0 +1,35 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { createExternalFile } from '../../dev/node/externalFile'
+import { createTestServices, launchApp, type TestServices } from './app'
+
+export async function launchWithServices() {
+  const services = createTestServices()
+  return { app: await launchApp(services), services }
+}
+
+/** Waits for the button to be enabled, then presses it. */
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }))
+}
+
+export function findRow(title: string) {
+  return screen.findByRole('button', { name: new RegExp(`^${title},`) })
+}
+
+export async function runRowAction(
+  title: string,
+  actionName: 'rename' | 'delete'
+) {
+  fireEvent(await findRow(title), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  })
+}
+
+export function pickFiles({ filePicker }: TestServices, ...paths: string[]) {
+  filePicker.nextFiles = paths.map(createExternalFile)
+  return pressButton('Import')
+}
+
+export function failWrites({ keyValueStorage }: TestServices) {
+  keyValueStorage.setItem = () => Promise.reject(new Error('write failed'))
+}
