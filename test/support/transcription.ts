@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
+import { parseSync } from 'subtitle'
 import type { AppStores } from '@/features/appStores'
 import type { TranscriptVersion } from '@/features/transcription/transcript'
 import { createTestServices, launchApp, type TestServices } from './app'
@@ -54,6 +55,13 @@ export function createSegments(lines: string[], offsetMs = 0) {
     endMs: offsetMs + 4000 * index + 3000,
     text,
   }))
+}
+
+/** Reads SRT with an independent parser, which throws on invalid syntax. */
+export function parseSrt(srt: string) {
+  return parseSync(srt).flatMap((node) =>
+    node.type === 'cue' ? node.data : []
+  )
 }
 
 export function readSharedText({ shareSheet }: TestServices) {

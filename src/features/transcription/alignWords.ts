@@ -55,8 +55,43 @@ function diffBlocks(left: AlignedWord[], right: AlignedWord[]): WordPair[] {
   return pairs
 }
 
-function getBlockMiddleMs(words: AlignedWord[], startIndex: number): number {
-  return words[startIndex + TRUSTED_WORD_COUNT]?.timeMs ?? Infinity
+/** Returns the index of the word of `words`, from `startIndex` on, that best matches `word`. */
+function findClosestIndex(
+  words: AlignedWord[],
+  startIndex: number,
+  word: AlignedWord
+): number {
+  const distancesMs = words.map(({ key, timeMs }, index) =>
+    index >= startIndex && key === word.key
+      ? Math.abs(timeMs - word.timeMs)
+      : Infinity
+  )
+  return distancesMs.indexOf(Math.min(...distancesMs))
+}
+
+/** Among the equally good partners of a repeated word, takes the closest in time. */
+function findFirstPair(
+  left: AlignedWord[],
+  right: AlignedWord[]
+): WordPair | null {
+  const [first, [leftEnd, rightEnd] = [left.length, right.length]] = diffBlocks(
+    left,
+    right
+  )
+  if (!first) return null
+  const leftIndex = findClosestIndex(
+    left.slice(0, leftEnd),
+    first[0],
+    right[first[1]]
+  )
+  return [
+    leftIndex,
+    findClosestIndex(right.slice(0, rightEnd), first[1], left[leftIndex]),
+  ]
+}
+
+function getBlockMiddleMs(block: AlignedWord[]): number {
+  return block[TRUSTED_WORD_COUNT]?.timeMs ?? Infinity
 }
 
 /** Pairs the equal words of two transcripts of the same audio, in order. */
@@ -68,23 +103,23 @@ export async function alignWords(
   const pairs: WordPair[] = []
   let leftIndex = 0
   let rightIndex = 0
+  // While the transcripts agree, no diff is needed.
+  let isAligned = false
   while (leftIndex < left.length && rightIndex < right.length) {
     if (slicer.isSliceOver()) await slicer.yieldToEventLoop()
-    if (isSameWord(left[leftIndex], right[rightIndex])) {
+    if (isAligned && isSameWord(left[leftIndex], right[rightIndex])) {
       pairs.push([leftIndex++, rightIndex++])
       continue
     }
 
-    const nextPair = diffBlocks(
-      left.slice(leftIndex, leftIndex + BLOCK_WORD_COUNT),
-      right.slice(rightIndex, rightIndex + BLOCK_WORD_COUNT)
-    ).at(0)
-    if (nextPair && Math.max(...nextPair) < TRUSTED_WORD_COUNT) {
-      leftIndex += nextPair[0]
-      rightIndex += nextPair[1]
-    } else if (
-      getBlockMiddleMs(left, leftIndex) < getBlockMiddleMs(right, rightIndex)
-    ) {
+    const leftBlock = left.slice(leftIndex, leftIndex + BLOCK_WORD_COUNT)
+    const rightBlock = right.slice(rightIndex, rightIndex + BLOCK_WORD_COUNT)
+    const pair = findFirstPair(leftBlock, rightBlock)
+    isAligned = pair !== null && Math.max(...pair) < TRUSTED_WORD_COUNT
+    if (pair && isAligned) {
+      leftIndex += pair[0]
+      rightIndex += pair[1]
+    } else if (getBlockMiddleMs(leftBlock) < getBlockMiddleMs(rightBlock)) {
       leftIndex += TRUSTED_WORD_COUNT
     } else {
       rightIndex += TRUSTED_WORD_COUNT

@@ -3,6 +3,9 @@ import type { Services } from '@/services/services'
 import type { Segment } from './transcript'
 import { formatPlainText, formatSrt } from './transcriptFormats'
 
+// Hermes has it, but React Native's types do not declare it.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array }
+
 export const TRANSCRIPT_FORMATS = ['txt', 'srt'] as const
 export type TranscriptFormat = (typeof TRANSCRIPT_FORMATS)[number]
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
-import SrtParser from 'srt-parser-2'
-import { createSegments } from '../../../test/support/transcription'
+
+import { createSegments, parseSrt } from '../../../test/support/transcription'
 import { groupWords } from './groupWords'
 import { mergeWords } from './mergeWords'
 import {
@@ -8,10 +8,6 @@ import {
   formatSrt,
   formatSrtTimestamp,
 } from './transcriptFormats'
-
-function parseSrt(srt: string) {
-  return new SrtParser().fromSrt(srt)
-}
 
 test('TXT is the segments joined by newlines', () => {
   expect(formatPlainText(createSegments(['One.', 'Two.']))).toBe('One.\nTwo.')
@@ -77,13 +73,9 @@ test('an independent parser reads one cue per segment, whatever is recognized', 
 
       const cues = parseSrt(await formatSrt(segments))
 
-      expect(
-        cues.map((cue) =>
-          [cue.startSeconds, cue.endSeconds].map((sec) =>
-            Math.round(1000 * sec)
-          )
-        )
-      ).toEqual(segments.map(({ startMs, endMs }) => [startMs, endMs]))
+      expect(cues.map(({ start, end }) => [start, end])).toEqual(
+        segments.map(({ startMs, endMs }) => [startMs, endMs])
+      )
     }),
     { seed: 4 }
   )

@@ -1,4 +1,3 @@
-import SrtParser from 'srt-parser-2'
 import { AppError } from '@/services/errors'
 import { FIXED_TEXT } from '../../../dev/fakes/transcriber'
 import {
@@ -15,6 +14,7 @@ import {
   createSegments,
   launchWithSpeechModel,
   loadTranscripts,
+  parseSrt,
   readSharedText,
   startTranscription,
   transcribeRecording,
@@ -89,9 +89,9 @@ test('acceptance 8: the SRT export parses and starts with the first segment', as
 
   await shareTranscript(services, 'Café notes', segments, 'srt')
 
-  const cues = new SrtParser().fromSrt(readSharedText(services))
+  const cues = parseSrt(readSharedText(services))
   expect(cues).toHaveLength(segments.length)
-  expect(1000 * cues[0].startSeconds).toBe(segments[0].startMs)
+  expect(cues[0].start).toBe(segments[0].startMs)
 })
 
 test('text is published as each chunk arrives', async () => {
