@@ -67,7 +67,7 @@ export function RecordingPane({
             header={
               <>
                 {placement === 'scrolling' && playerControls}
-                {!isSearching && <StatusCards recording={recording} />}
+                <StatusCards recording={recording} />
               </>
             }
             bottomInset={barHeight}

@@ -59,6 +59,8 @@ export const recording = {
     cleaningAgainTitle: 'Couldn’t clean it again',
     resultKept: 'You still have the previous result.',
     playbackTitle: 'Playback stopped',
+    playbackFileMissing:
+      'Part of the audio is missing. Retry to restore it from the imported file.',
     dismiss: 'Dismiss',
   },
   removedHint: 'If you can follow speech here, the cleanup took too much.',

@@ -64,6 +64,8 @@ export const recording: Translation<typeof english> = {
     cleaningAgainTitle: 'Le nouveau nettoyage a échoué',
     resultKept: 'Vous gardez le résultat précédent.',
     playbackTitle: 'La lecture s’est arrêtée',
+    playbackFileMissing:
+      'Une partie de l’audio manque. Réessayez pour la restaurer à partir du fichier importé.',
     dismiss: 'Ignorer',
   },
   removedHint:

@@ -56,7 +56,11 @@ export function StatusCards({
         <Notice
           tone="error"
           title={t('failure.playbackTitle')}
-          message={formatFailure(playbackFailure)}
+          message={
+            playbackFailure.code === 'file_missing'
+              ? t('failure.playbackFileMissing')
+              : formatFailure(playbackFailure)
+          }
           action={{
             label: t('common:retry'),
             onPress: () => void retryPlayback(),
