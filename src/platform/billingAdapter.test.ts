@@ -6,7 +6,12 @@ const PAID = { status: 'purchased', acknowledgementToken: 'token-1' }
 const rejectRequest = () => Promise.reject(new Error('store is unreachable'))
 const waitUntilIdle = () => new Promise((resolve) => setImmediate(resolve))
 
-function setUpBilling({ stored = {}, purchase = {}, ...overrides } = {}) {
+function setUpBilling({
+  stored = {},
+  purchase = {},
+  isOnline = true,
+  ...overrides
+} = {}) {
   const storeClient = {
     getLocalizedPrice: jest.fn(async () => '9,99 €'),
     purchaseProduct: jest.fn(async () => purchase),
@@ -17,7 +22,12 @@ function setUpBilling({ stored = {}, purchase = {}, ...overrides } = {}) {
     stopObserving: jest.fn(),
     ...overrides,
   }
-  return { storeClient, billing: createBillingAdapter(storeClient, PRODUCT_ID) }
+  const billing = createBillingAdapter(
+    storeClient,
+    PRODUCT_ID,
+    async () => isOnline
+  )
+  return { storeClient, billing }
 }
 
 test('creating the adapter does not contact the store', () => {
@@ -119,6 +129,15 @@ describe('restore', () => {
     expect(await billing.restore()).toBe('cancelled')
   })
 
+  test('is unavailable when the cache is empty and the device is offline', async () => {
+    const { billing } = setUpBilling({
+      stored: { status: 'not_listed' },
+      isOnline: false,
+    })
+
+    expect(await billing.restore()).toBe('unavailable')
+  })
+
   test('is unavailable when the sync fails', async () => {
     const { billing } = setUpBilling({
       stored: { status: 'not_recorded' },
@@ -163,6 +182,15 @@ describe('getOwnership', () => {
     const { billing } = setUpBilling({
       stored: { status: 'not_listed' },
       getLocalizedPrice: rejectRequest,
+    })
+
+    expect(await billing.getOwnership()).toBe('unavailable')
+  })
+
+  test('is unavailable offline, even when the price is cached', async () => {
+    const { billing } = setUpBilling({
+      stored: { status: 'not_listed' },
+      isOnline: false,
     })
 
     expect(await billing.getOwnership()).toBe('unavailable')
@@ -230,6 +258,15 @@ describe('subscribeToOwnership', () => {
     const refund = { status: 'revoked' }
 
     const { ownerships } = await emitUpdate(refund, { stored: refund })
+
+    expect(ownerships).toEqual(['not_owned'])
+  })
+
+  test('reports a refund whose transaction is no longer recorded', async () => {
+    const { ownerships } = await emitUpdate(
+      { status: 'revoked' },
+      { stored: { status: 'not_recorded' } }
+    )
 
     expect(ownerships).toEqual(['not_owned'])
   })

@@ -39,9 +39,11 @@ const RESTORE_OUTCOME_BY_STATUS: Partial<
 
 const toUnavailable = (): 'unavailable' => 'unavailable'
 
+/** `isInternetReachable` is called only for Google Play. */
 export function createBillingAdapter(
   storeClient: StoreClient,
-  productId: string
+  productId: string,
+  isInternetReachable: () => Promise<boolean>
 ): Billing {
   const listeners = new Set<(ownership: Ownership) => void>()
 
@@ -51,20 +53,31 @@ export function createBillingAdapter(
     storeClient.acknowledgePurchase(acknowledgementToken).catch(() => undefined)
   }
 
+  /** A price alone does not prove it, because Google Play caches prices too. */
+  async function assertStoreIsReachable(): Promise<void> {
+    if (!(await isInternetReachable())) {
+      throw new Error('isInternetReachable is false')
+    }
+    await storeClient.getLocalizedPrice(productId)
+  }
+
   async function queryStatus(): Promise<PurchaseStatus> {
     let record = await storeClient.getPurchase(productId)
     if (record.status === 'not_listed') {
-      // Google Play answers from a cache, which can be empty while offline. The
-      // price request rejects when the store is unreachable.
-      await storeClient.getLocalizedPrice(productId)
+      // Google Play answers from a cache, which can be empty while offline.
+      await assertStoreIsReachable()
       record = await storeClient.getPurchase(productId)
     }
     acknowledgeRecord(record)
     return record.status
   }
 
-  async function queryOwnership(): Promise<Ownership | 'unavailable'> {
-    return OWNERSHIP_BY_STATUS[await queryStatus()] ?? 'unavailable'
+  async function getOwnership(): Promise<Ownership | 'unavailable'> {
+    try {
+      return OWNERSHIP_BY_STATUS[await queryStatus()] ?? 'unavailable'
+    } catch {
+      return 'unavailable'
+    }
   }
 
   async function runPurchase(): Promise<PurchaseOutcome> {
@@ -84,12 +97,12 @@ export function createBillingAdapter(
   async function handleUpdate(record: PurchaseRecord): Promise<void> {
     acknowledgeRecord(record)
     // A revoked transaction may predate a second purchase of the product.
-    const ownership =
-      record.status === 'revoked'
-        ? await queryOwnership().catch(toUnavailable)
-        : (OWNERSHIP_BY_STATUS[record.status] ?? 'unavailable')
-    if (ownership === 'unavailable') return
-    listeners.forEach((listener) => listener(ownership))
+    const isSuperseded =
+      record.status === 'revoked' && (await getOwnership()) === 'owned'
+    const ownership = isSuperseded
+      ? 'owned'
+      : OWNERSHIP_BY_STATUS[record.status]
+    if (ownership) listeners.forEach((listener) => listener(ownership))
   }
 
   return {
@@ -106,7 +119,7 @@ export function createBillingAdapter(
 
     restore: () => runRestore().catch(toUnavailable),
 
-    getOwnership: () => queryOwnership().catch(toUnavailable),
+    getOwnership,
 
     subscribeToOwnership(listener) {
       if (listeners.size === 0) {
