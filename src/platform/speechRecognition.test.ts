@@ -3,8 +3,16 @@ import { transcribePcm } from './speechRecognition'
 const SAMPLE_RATE = 16_000
 const TWO_SECONDS = new Int16Array(2 * SAMPLE_RATE)
 
-function setUpRecognizer(recognizeSpeech) {
-  const task = { recognizeSpeech: jest.fn(recognizeSpeech), cancel: jest.fn() }
+function setUpRecognizer(runSession) {
+  const task = {
+    readSampleCount: 0,
+    recognizeSpeech: jest.fn(async (pcm) => {
+      const { runs, readSampleCount } = await runSession(pcm)
+      task.readSampleCount = readSampleCount
+      return runs
+    }),
+    cancel: jest.fn(),
+  }
   const controller = new AbortController()
   const runTranscription = (pcmChunk = TWO_SECONDS) =>
     transcribePcm({ createTask: () => task }, pcmChunk, 30_000, {
@@ -51,6 +59,46 @@ test('continues where a session stopped reading', async () => {
   const segments = await runTranscription()
 
   expect(segments.map(({ startMs }) => startMs)).toEqual([30_200, 31_200])
+})
+
+describe('after a session that read 8 s of 10 s', () => {
+  async function getSecondSessionStartMs(firstRuns) {
+    const runSession = jest
+      .fn(recognizeAll)
+      .mockResolvedValueOnce({
+        runs: firstRuns,
+        readSampleCount: 8 * SAMPLE_RATE,
+      })
+    const pcmChunk = new Int16Array(10 * SAMPLE_RATE)
+    await setUpRecognizer(runSession).runTranscription(pcmChunk)
+    const [pcm] = runSession.mock.calls[1]
+    return (1000 * (pcmChunk.length - new Int16Array(pcm).length)) / SAMPLE_RATE
+  }
+
+  test('the next one starts 1 s after the last word', async () => {
+    const runs = [
+      { text: 'oui', startMs: 200 },
+      { text: 'merci', startMs: 2500 },
+    ]
+
+    expect(await getSecondSessionStartMs(runs)).toBe(3500)
+  })
+
+  test('the next one repeats half of the audio if there were no words', async () => {
+    expect(await getSecondSessionStartMs([])).toBe(4000)
+  })
+
+  test('the next one repeats no audio if the words have no times', async () => {
+    expect(await getSecondSessionStartMs([{ text: 'oui' }])).toBe(8000)
+  })
+})
+
+test('starts no second session after one that read all of the audio', async () => {
+  const { task, runTranscription } = setUpRecognizer(recognizeAll)
+
+  await runTranscription()
+
+  expect(task.recognizeSpeech).toHaveBeenCalledTimes(1)
 })
 
 test('starts no session for audio shorter than 100 ms', async () => {
