@@ -26,7 +26,6 @@ export interface Importer {
   store: StoreApi<{ items: ImportItem[] }>
   /** Resolves when every file is analyzed, failed, rejected or cancelled. */
   importFiles(files: ExternalFile[]): Promise<ImportItem[]>
-  pickAndImportFiles(): Promise<void>
   /** Stops a copy, and drops its item. */
   cancelCopy(recordingId: string): Promise<void>
   /**
@@ -40,7 +39,7 @@ export function createImporter(
   { services, library, jobs }: CoreStores,
   analyzer: Analyzer
 ): Importer {
-  const { fileStorage, filePicker } = services
+  const { fileStorage } = services
   const store = createStore<{ items: ImportItem[] }>(() => ({ items: [] }))
 
   function putItem(item: ImportItem): void {
@@ -127,16 +126,9 @@ export function createImporter(
     return item
   }
 
-  function importFiles(files: ExternalFile[]): Promise<ImportItem[]> {
-    return Promise.all(files.map(importFile))
-  }
-
   return {
     store,
-    importFiles,
-    async pickAndImportFiles() {
-      await importFiles(await filePicker.pickAudioFiles())
-    },
+    importFiles: (files) => Promise.all(files.map(importFile)),
     cancelCopy: (recordingId) => jobs.cancelJobs(recordingId, 'copy'),
     clearItems: () => store.setState({ items: [] }),
   }
