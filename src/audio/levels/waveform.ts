@@ -4,7 +4,7 @@ import { readWindowPowers } from './windowLevels'
 
 /** About one syllable. */
 const EXCERPT_WINDOW_COUNT = 8
-const EXCERPT_WEIGHT = 0.7
+const EXCERPT_WEIGHT = 0.85
 const MAX_WINDOWS_PER_MEAN = 128
 
 /** The loudest bars may clip, so that one bang does not flatten the rest. */
@@ -13,7 +13,7 @@ const REFERENCE_HEADROOM = 1.25
 /** −80 dBFS: quieter audio is not magnified to full height. */
 const MIN_FULL_SCALE_AMPLITUDE = 1e-4
 /** Below 1, so that noise 20 to 30 dB under the voice stays visible. */
-const HEIGHT_EXPONENT = 0.7
+const HEIGHT_EXPONENT = 0.8
 
 /** Returns the RMS of windows `start` to `end`, sampling a long range evenly. */
 function getRms(powers: Float32Array, start: number, end: number): number {
