@@ -12,11 +12,16 @@ const MIN_LIVE_POWER_RATIO = 0.01
 
 function reduce(
   builder: GraphBuilder,
-  operator: 'ReduceMean' | 'ReduceSum' | 'ReduceMax',
+  operator: 'ReduceSum' | 'ReduceMax',
   value: Value,
   axis: number
 ): Value {
   return builder.addNode(operator, [value, builder.addIntegers([axis])])
+}
+
+/** Equals a ReduceMean over `FRAME_AXIS`, with a vectorized kernel. */
+function averageFrames(builder: GraphBuilder, windows: Value): Value {
+  return builder.addNode('GlobalAveragePool', [windows])
 }
 
 /** Sums `value` along `axis` and divides by the ones in `mask`, or by 1. */
@@ -39,7 +44,7 @@ function averageOverMask(
  * mean, so no level rises and digital silence stays zero.
  */
 function removeDcOffset(builder: GraphBuilder, windows: Value): Value {
-  const means = reduce(builder, 'ReduceMean', windows, FRAME_AXIS)
+  const means = averageFrames(builder, windows)
   const nonzeroMask = maskAbove(builder, builder.addNode('Abs', [means]))
   const blockMeans = averageOverMask(builder, means, nonzeroMask, WINDOW_AXIS)
   const lowerBounds = builder.addNode('Min', [means, builder.addScalar(0)])
@@ -69,7 +74,7 @@ function averageProduct(
   right: Value
 ): Value {
   const product = builder.addNode('Mul', [left, right])
-  return reduce(builder, 'ReduceMean', product, FRAME_AXIS)
+  return averageFrames(builder, product)
 }
 
 /** Outputs one row per window: each of `columns`, averaged over live channels. */

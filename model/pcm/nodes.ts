@@ -35,6 +35,20 @@ export function weightColumns(
   return builder.reshape(builder.addNode('MatMul', [rows, weightColumn]), [-1])
 }
 
+/** Multiplies a tensor of any shape by one number. */
+function scaleTensor(
+  builder: GraphBuilder,
+  value: Value,
+  factor: Value
+): Value {
+  // Broadcasting over a last axis of size 1, as mono has, is 50 times slower.
+  const product = builder.addNode('Mul', [builder.reshape(value, [-1]), factor])
+  return builder.addNode('Reshape', [
+    product,
+    builder.addNode('Shape', [value]),
+  ])
+}
+
 /** Converts stored samples of any shape to floats with a full scale of ±1. */
 export function convertToFloat(
   builder: GraphBuilder,
@@ -43,7 +57,7 @@ export function convertToFloat(
 ): Value {
   if (sampleFormat === 'float32') return samples
   const scale = builder.addScalar(1 / INT16_SCALE)
-  return builder.addNode('Mul', [builder.cast(samples, 'float32'), scale])
+  return scaleTensor(builder, builder.cast(samples, 'float32'), scale)
 }
 
 /** Scales floats to whole numbers of `bitCount` bits (at most 24), still as floats. */
@@ -53,7 +67,7 @@ export function quantize(
   bitCount: number
 ): Value {
   const scale = 2 ** (bitCount - 1)
-  const scaled = builder.addNode('Mul', [floats, builder.addScalar(scale)])
+  const scaled = scaleTensor(builder, floats, builder.addScalar(scale))
   return builder.addNode('Round', [clip(builder, scaled, -scale, scale - 1)])
 }
 
@@ -79,7 +93,7 @@ export function addVersionMix(
     const samples = builder.addInput(name, sampleFormat, ['frames', 'channels'])
     const gain = builder.addInput(`${name}Gain`, 'float32', [1])
     const floats = convertToFloat(builder, samples, sampleFormat)
-    return builder.addNode('Mul', [floats, gain])
+    return scaleTensor(builder, floats, gain)
   })
   return builder.addNode('Add', terms)
 }
