@@ -12,12 +12,9 @@ export function buildPackInt16Graph(): GraphBuilder {
     addSamplesInput(graph),
     graph.addInput('gain', 'float32', []),
   ])
-  const packed = convertFromFloat(
-    graph,
-    graph.transpose(amplified, [1, 0]),
-    'int16'
-  )
-  graph.addOutput('packed', 'int16', ['frames', 'channels'], packed)
+  const interleaved = graph.reshape(graph.transpose(amplified, [1, 0]), [-1])
+  const packed = convertFromFloat(graph, interleaved, 'int16')
+  graph.addOutput('packed', 'int16', ['samples'], packed)
   return graph
 }
 
