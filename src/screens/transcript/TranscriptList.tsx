@@ -20,8 +20,11 @@ import {
   findRowIndex,
   type TranscriptRow,
 } from '@/features/transcription/transcriptRows'
-import { createStyles, radius, spacing, useLayoutClass } from '@/theme'
+import { createStyles, radius, spacing } from '@/theme'
 import { useListScroll } from './useListScroll'
+
+/** A taller header holds the player, which following must not scroll away. */
+const MAX_PASSED_HEADER_HEIGHT = 220
 
 interface TranscriptListProps {
   rows: TranscriptRow[]
@@ -52,7 +55,7 @@ export function TranscriptList({
 }: TranscriptListProps): ReactElement {
   const { t } = useTranslation('transcript')
   const styles = useStyles()
-  const { isShort } = useLayoutClass()
+
   const { player } = useAppStores()
   const currentIndex = useStore(player.store, ({ positionSec }) =>
     findRowIndex(rows, 1000 * positionSec)
@@ -76,11 +79,17 @@ export function TranscriptList({
     null
   )
   const isFollowing = scrolledAtSeekCount !== seekCount
-  // On a short window the header holds the player, which must not scroll away.
-  const canFollow = !focus && rows.length > 0 && (isToolbarPinned || !isShort)
+
+  const canFollow =
+    !focus &&
+    rows.length > 0 &&
+    (isPastHeader || headerHeight <= MAX_PASSED_HEADER_HEIGHT)
 
   const followPlayback = useEffectEvent(() => {
-    if (isFollowing && canFollow) scroll.revealRow(Math.max(0, currentIndex))
+    const isAtRest = !isPlaying && !isPastHeader && currentIndex <= 0
+    if (isFollowing && canFollow && !isAtRest) {
+      scroll.revealRow(Math.max(0, currentIndex))
+    }
   })
   const playbackKey = `${seekCount}/${isPlaying && currentIndex}`
   useEffect(() => {
