@@ -3,6 +3,7 @@ import type { GraphBuilder, GraphFiles } from '../onnx/graphBuilder'
 import { SAMPLE_FORMATS } from '../pcm/nodes'
 import { buildDeepFilterGraph } from './deepFilterGraph'
 import { buildAnalysisGraph, buildFeatureGraph } from './featureGraphs'
+import type { Precision } from './layers'
 import { buildMeasureGraph } from './measureGraph'
 import { buildNetworkGraph } from './networkGraph'
 import {
@@ -33,11 +34,14 @@ export function buildWeightlessDenoiseGraphs(): GraphFiles {
 }
 
 /** Builds the graphs that the neural method needs besides the weightless ones. */
-export function buildNeuralGraphs(readWeight: WeightReader): GraphFiles {
+export function buildNeuralGraphs(
+  readWeight: WeightReader,
+  precision: Precision = 'int8'
+): GraphFiles {
   return {
     ...buildForEachFormat('neural_analysis', buildAnalysisGraph),
     ...buildForEachFormat('neural_filter', buildDeepFilterGraph),
     neural_features: buildFeatureGraph().serialize('neural_features'),
-    neural: buildNetworkGraph(readWeight).serialize('neural'),
+    neural: buildNetworkGraph(readWeight, precision).serialize('neural'),
   }
 }

@@ -1,13 +1,27 @@
 /** The network's layers. Feature maps are `[segment, channel, step, bin]`. */
-import { GRU_SIZE } from '@/audio/denoise/graphContract'
 import type { Attributes, GraphBuilder, Value } from '../onnx/graphBuilder'
 import type { WeightReader } from './weights'
 
 export const CHANNEL_COUNT = 64
 
+/** Of the GRU weights. The app ships `int8`; `float32` is the published model. */
+export type Precision = 'int8' | 'float32'
+
 export interface Network {
   graph: GraphBuilder
   readWeight: WeightReader
+  precision: Precision
+}
+
+/** Returns the row-major tensor whose element at each index is `getWeight(...index)`. */
+export function createWeights(
+  [size, ...innerShape]: number[],
+  getWeight: (...index: number[]) => number
+): number[] {
+  if (size === undefined) return [getWeight()]
+  return Array.from({ length: size }, (_, first) =>
+    createWeights(innerShape, (...rest) => getWeight(first, ...rest))
+  ).flat()
 }
 
 /** Keeps the number of bins under a kernel of three. */
@@ -68,15 +82,15 @@ export function addSeparableUpsampling(
   const { graph, readWeight } = network
   const kernels = readWeight(depthwiseName, 1, [CHANNEL_COUNT, 1, 1, 3])
   const phases = [[1], [2, 0]].map((taps) => {
-    const weights = Array.from({ length: CHANNEL_COUNT }, (_, channel) =>
-      taps.map((tap) => kernels[3 * channel + tap])
-    )
     const shape = [CHANNEL_COUNT, 1, 1, taps.length]
-    return graph.addNode(
-      'Conv',
-      [input, graph.addFloats(weights.flat(), shape)],
-      { group: CHANNEL_COUNT, pads: [0, 0, 0, taps.length - 1] }
+    const weights = createWeights(
+      [CHANNEL_COUNT, taps.length],
+      (channel, index) => kernels[3 * channel + taps[index]]
     )
+    return graph.addNode('Conv', [input, graph.addFloats(weights, shape)], {
+      group: CHANNEL_COUNT,
+      pads: [0, 0, 0, taps.length - 1],
+    })
   })
   const interleaved = graph.reshape(
     graph.transpose(graph.concat(phases, 1), [0, 2, 3, 1]),
@@ -128,29 +142,4 @@ export function addGroupedLinear(
     graph.transpose(products, [1, 0, 2]),
     outputShape,
   ])
-}
-
-/** Runs `[step, segment, GRU_SIZE]` through a GRU; returns it and the next state. */
-export function addGru(
-  network: Network,
-  input: Value,
-  state: Value,
-  layerName: string
-): [output: Value, nextState: Value] {
-  const { graph } = network
-  const matrixShape = [1, 3 * GRU_SIZE, GRU_SIZE]
-  const [output, nextState] = graph.addMultiOutputNode(
-    'GRU',
-    [
-      input,
-      addWeight(network, layerName, 1, matrixShape),
-      addWeight(network, layerName, 2, matrixShape),
-      addWeight(network, layerName, 3, [1, 6 * GRU_SIZE]),
-      '',
-      state,
-    ],
-    2,
-    { hidden_size: GRU_SIZE, linear_before_reset: 1 }
-  )
-  return [graph.reshape(output, [0, -1, GRU_SIZE]), nextState]
 }

@@ -1,13 +1,18 @@
 import type { SampleFormat } from '@/services/audioCodecs'
 import { GraphBuilder } from '../onnx/graphBuilder'
-import { addSamplesInput } from './stft'
+import { addReshape, addSamplesInput, addSizes } from './stft'
 
 /** Measures a block of hops, for `src/audio/denoise/excerpt.ts`. */
 export function buildMeasureGraph(sampleFormat: SampleFormat): GraphBuilder {
   const graph = new GraphBuilder()
   const axis = (index: number): string => graph.addIntegers([index])
+  const { samples, rows } = addSamplesInput(graph, sampleFormat)
+  const frames = addReshape(graph, rows, [-1, addSizes(graph, samples, 2, 3)])
   // [channel, hop, hopFrame]
-  const hops = graph.transpose(addSamplesInput(graph, sampleFormat), [2, 0, 1])
+  const hops = addReshape(graph, graph.transpose(frames, [1, 0]), [
+    -1,
+    addSizes(graph, samples, 0, 2),
+  ])
   const means = graph.addNode('ReduceMean', [hops, axis(2)])
   const centered = graph.addNode('Sub', [hops, means])
   const squares = graph.addNode('Mul', [centered, centered])

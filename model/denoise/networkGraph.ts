@@ -6,27 +6,26 @@ import {
   BAND_COUNT,
   FEATURE_COUNT,
   FILTER_SIZE,
-  getStateDims,
   GRU_LAYER_COUNT,
+  GRU_SIZE,
   LOW_BIN_COUNT,
-  TAP_COUNT,
 } from '@/audio/denoise/graphContract'
 import { GraphBuilder, type Value } from '../onnx/graphBuilder'
+import { addGru } from './gru'
 import {
   addConv,
   addGroupedLinear,
-  addGru,
   addSeparableConv,
   addSeparableUpsampling,
   addSkipConnection,
   BIN_PADDING,
   CHANNEL_COUNT,
+  createWeights,
   type Network,
+  type Precision,
 } from './layers'
+import { addPathway } from './pathway'
 import type { WeightReader } from './weights'
-
-const COEFFICIENT_COUNT = 2 * TAP_COUNT
-const GROUP_SIZE = CHANNEL_COUNT / 2
 
 /** Returns the band maps at 32, 16, 8 and 8 bins. */
 function addBandEncoder(network: Network, features: Value): Value[] {
@@ -79,17 +78,23 @@ function addLowBinInputConv(network: Network, features: Value): Value {
     1,
   ])
   const bias = readWeight('enc/df_conv0/2/Conv', 2, [CHANNEL_COUNT])
-  const folded = new Float32Array(CHANNEL_COUNT * 2 * kernelSize)
-  for (let output = 0; output < CHANNEL_COUNT; output++) {
-    for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
-      const part = Math.floor(channel / GROUP_SIZE)
-      for (let tap = 0; tap < kernelSize; tap++) {
-        folded[(2 * output + part) * kernelSize + tap] +=
+  const groupSize = CHANNEL_COUNT / 2
+  const folded = createWeights(
+    [CHANNEL_COUNT, 2, kernelSize],
+    (output, part, tap) => {
+      let sum = 0
+      for (
+        let channel = part * groupSize;
+        channel < (part + 1) * groupSize;
+        channel++
+      ) {
+        sum +=
           pointwise[output * CHANNEL_COUNT + channel] *
           grouped[channel * kernelSize + tap]
       }
+      return sum
     }
-  }
+  )
   const lowBins = graph.transpose(
     graph.reshape(graph.slice(features, 2, BAND_COUNT), [
       0,
@@ -143,20 +148,18 @@ function addRecurrentLayers(
   embedding: Value
 ): { bandCode: Value; lowBinCode: Value } {
   const { graph } = network
-  const stateDims = getStateDims('segment').gruState
-  const states = graph.addMultiOutputNode(
-    'Split',
-    [graph.addInput('gruState', 'float32', stateDims)],
-    GRU_LAYER_COUNT,
-    { num_outputs: GRU_LAYER_COUNT }
-  )
+  const stateShape = [GRU_LAYER_COUNT, 'segment', GRU_SIZE]
+  const states = graph.addInput('gruState', 'float32', stateShape)
   const nextStates: Value[] = []
 
   function addGrus(input: Value, ...layerNames: string[]): Value {
     return layerNames.reduce((value, layerName) => {
-      const state = states[nextStates.length]
-      const [output, nextState] = addGru(network, value, state, layerName)
-      nextStates.push(nextState)
+      const state = graph.addNode('Gather', [
+        states,
+        graph.addIntegers([nextStates.length], []),
+      ])
+      const { output, nextState } = addGru(network, value, state, layerName)
+      nextStates.push(graph.reshape(nextState, [1, -1, GRU_SIZE]))
       return output
     }, input)
   }
@@ -193,7 +196,7 @@ function addRecurrentLayers(
   graph.addOutput(
     'nextGruState',
     'float32',
-    stateDims,
+    stateShape,
     graph.concat(nextStates, 0)
   )
   return {
@@ -237,66 +240,6 @@ function addBandDecoder(network: Network, code: Value, maps: Value[]): Value {
   return graph.addNode('Sigmoid', [graph.reshape(map, [0, -1, BAND_COUNT])])
 }
 
-/** Returns `df_convp` of `lowBinMap`, `[segment, coefficient, step, lowBin]`. */
-function addPathway(network: Network, lowBinMap: Value): Value {
-  const { graph, readWeight } = network
-  const kernels = readWeight('df_dec/df_convp/df_convp.1/Conv', 1, [
-    COEFFICIENT_COUNT,
-    GROUP_SIZE,
-    TAP_COUNT,
-    1,
-  ])
-  const weights = new Float32Array(kernels.length)
-  kernels.forEach((value, index) => {
-    const tap = index % TAP_COUNT
-    const channel = Math.floor(index / TAP_COUNT) % GROUP_SIZE
-    const output = Math.floor(index / TAP_COUNT / GROUP_SIZE)
-    weights[(output * TAP_COUNT + tap) * GROUP_SIZE + channel] = value
-  })
-  const terms = graph.addNode(
-    'Conv',
-    [
-      lowBinMap,
-      graph.addFloats(weights, [
-        COEFFICIENT_COUNT * TAP_COUNT,
-        GROUP_SIZE,
-        1,
-        1,
-      ]),
-    ],
-    { group: 2 }
-  )
-  const stateDims = getStateDims('segment').pathwayState
-  const state = graph.addInput('pathwayState', 'float32', stateDims)
-  const history = graph.concat([state, terms], 2)
-  graph.addOutput(
-    'nextPathwayState',
-    'float32',
-    stateDims,
-    graph.slice(history, 2, 1 - TAP_COUNT)
-  )
-  const delayedTerms = Array.from({ length: TAP_COUNT }, (_, tap) =>
-    graph.addNode('Slice', [
-      history,
-      graph.addIntegers([tap, tap]),
-      graph.addIntegers([
-        Number.MAX_SAFE_INTEGER,
-        tap + 1 - TAP_COUNT || Number.MAX_SAFE_INTEGER,
-      ]),
-      graph.addIntegers([1, 2]),
-      graph.addIntegers([TAP_COUNT, 1]),
-    ])
-  )
-  return graph.addNode('Relu', [
-    addConv(
-      network,
-      graph.addNode('Sum', delayedTerms),
-      'df_dec/df_convp/df_convp.2/Conv',
-      [COEFFICIENT_COUNT, COEFFICIENT_COUNT, 1, 1]
-    ),
-  ])
-}
-
 /** Returns the filter coefficients, `[segment, step, lowBin × coefficient]`. */
 function addLowBinDecoder(
   network: Network,
@@ -310,17 +253,19 @@ function addLowBinDecoder(
     'df_dec/df_out/df_out.0/Einsum',
     [16, 16, 60]
   )
-  const pathway = graph.transpose(addPathway(network, lowBinMap), [0, 2, 3, 1])
   return graph.addNode('Add', [
     graph.addNode('Tanh', [projected]),
-    graph.reshape(pathway, [0, 0, -1]),
+    addPathway(network, lowBinMap),
   ])
 }
 
 /** `features` start with `HISTORY_COUNT` rows that precede the first step's. */
-export function buildNetworkGraph(readWeight: WeightReader): GraphBuilder {
+export function buildNetworkGraph(
+  readWeight: WeightReader,
+  precision: Precision
+): GraphBuilder {
   const graph = new GraphBuilder()
-  const network = { graph, readWeight }
+  const network = { graph, readWeight, precision }
   const features = graph.addInput('features', 'float32', [
     'segment',
     'row',

@@ -5,12 +5,16 @@ import {
   addAnalysisBasisInputs,
   addHopInputs,
   addPower,
+  addReshape,
   addSamplesOutput,
+  addSizes,
   addStft,
 } from './stft'
 
-const NOISE_SCALE = 8
-const MIN_GAIN = 0.05
+/** A bin with this multiple of the noise power gets a gain of one half. */
+const NOISE_SCALE = 9
+/** These bins lie below 80 Hz, where there is rumble and hum but no voice. */
+const MUTED_BIN_COUNT = 3
 const MIN_NOISE_POWER = 1e-20
 
 /** Returns the power of `spectrum` averaged over channels, `[1, bin, 1, stftFrame]`. */
@@ -43,6 +47,27 @@ export function buildSpectralNoiseGraph(
   return graph
 }
 
+/**
+ * Averages `[1, bin, 1, stftFrame]` gains over a triangle of neighbors, and drops
+ * the context frames. Unsmoothed gains turn noise into isolated, audible tones.
+ */
+function addSmoothing(graph: GraphBuilder, gains: Value): Value {
+  const kernel_shape = [2, SPECTRAL_CONTEXT_HOP_COUNT + 1]
+  const image = addReshape(graph, gains, [
+    1,
+    1,
+    -1,
+    addSizes(graph, gains, 3, 4),
+  ])
+  const once = graph.addNode('AveragePool', [image], {
+    kernel_shape,
+    pads: [1, 0, 1, 0],
+  })
+  const twice = graph.addNode('AveragePool', [once], { kernel_shape })
+  return addReshape(graph, twice, [-1, 1, addSizes(graph, twice, 3, 4)])
+}
+
+/** Applies one gain per bin and STFT frame, from its ratio to `noisePower`, to every channel. */
 export function buildSpectralFilterGraph(
   sampleFormat: SampleFormat
 ): GraphBuilder {
@@ -50,21 +75,23 @@ export function buildSpectralFilterGraph(
   const basis = addAnalysisBasisInputs(graph)
   const noisePower = graph.addInput('noisePower', 'float32', [1, 'bin', 1, 1])
   const spectrum = addStft(graph, basis, addHopInputs(graph, sampleFormat))
-  const snr = graph.addNode('Div', [addMeanPower(graph, spectrum), noisePower])
-  const context = SPECTRAL_CONTEXT_HOP_COUNT
-  const smoothed = graph.addNode('AveragePool', [snr], {
-    kernel_shape: [1, 2 * context + 1],
-  })
-  const gains = graph.addNode('Clip', [
-    graph.addNode('Div', [
-      smoothed,
-      graph.addNode('Add', [smoothed, graph.addScalar(NOISE_SCALE)]),
-    ]),
-    graph.addScalar(MIN_GAIN),
+  const power = addMeanPower(graph, spectrum)
+  const threshold = graph.addNode('Mul', [
+    noisePower,
+    graph.addScalar(NOISE_SCALE),
   ])
+  const gains = addSmoothing(
+    graph,
+    graph.addNode('Div', [power, graph.addNode('Add', [power, threshold])])
+  )
+  const highPassGains = graph.addNode('Pad', [
+    graph.slice(gains, 0, MUTED_BIN_COUNT),
+    graph.addIntegers([MUTED_BIN_COUNT, 0, 0, 0, 0, 0]),
+  ])
+  const context = SPECTRAL_CONTEXT_HOP_COUNT
   const filtered = graph.addNode('Mul', [
     graph.slice(spectrum, 3, context, -context),
-    gains,
+    highPassGains,
   ])
   addSamplesOutput(graph, basis, filtered, sampleFormat)
   return graph

@@ -45,14 +45,22 @@ export function addAnalysisBasisInputs(graph: GraphBuilder): AnalysisBasis {
   }
 }
 
-/** Declares `samples`, and returns them as floats `[hop, hopFrame, channel]`. */
+/**
+ * Declares `samples`, `[hop, hopFrame, channel]`, and returns them as floats
+ * with one row per hop: ONNX Runtime broadcasts slowly along a short last axis.
+ */
 export function addSamplesInput(
   graph: GraphBuilder,
   sampleFormat: SampleFormat
-): Value {
+): { samples: Value; rows: Value } {
   const shape = ['hop', 'hopFrame', 'channel']
   const samples = graph.addInput('samples', sampleFormat, shape)
-  return convertToFloat(graph, samples, sampleFormat)
+  const rows = convertToFloat(
+    graph,
+    graph.reshape(samples, [0, -1]),
+    sampleFormat
+  )
+  return { samples, rows }
 }
 
 /** Declares the inputs of `getHopInputs`; returns `[hopFrame, channel, hop]`. */
@@ -60,7 +68,11 @@ export function addHopInputs(
   graph: GraphBuilder,
   sampleFormat: SampleFormat
 ): Value {
-  const hops = graph.transpose(addSamplesInput(graph, sampleFormat), [1, 2, 0])
+  const { samples, rows } = addSamplesInput(graph, sampleFormat)
+  const hops = addReshape(graph, graph.transpose(rows, [1, 0]), [
+    addSizes(graph, samples, 1, 3),
+    -1,
+  ])
   const dcOffsets = graph.addInput('dcOffsets', 'float32', ['channel'])
   return graph.addNode('Sub', [hops, graph.reshape(dcOffsets, [-1, 1])])
 }

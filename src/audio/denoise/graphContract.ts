@@ -15,7 +15,7 @@ export const LOW_BIN_COUNT = 96
 export const TAP_COUNT = 5
 /** The STFT frames after its own that a step of the network and its filter read. */
 export const LOOKAHEAD_COUNT = 2
-/** The feature rows before a step's own that the first convolutions read. */
+/** The feature rows before a step's own that its convolutions read. */
 export const HISTORY_COUNT = 2
 
 /** Per STFT frame: the band levels in dB, then the low bins' magnitudes. */
@@ -28,12 +28,9 @@ export const FILTER_SIZE = BAND_COUNT + TAP_COUNT * 2 * LOW_BIN_COUNT
 export const GRU_LAYER_COUNT = 5
 export const GRU_SIZE = 256
 
-/** Returns the dims of the state that the network carries from block to block. */
-export function getStateDims<Size extends number | string>(
-  segmentCount: Size
-): Record<'gruState' | 'pathwayState', (Size | number)[]> {
-  return {
-    gruState: [GRU_LAYER_COUNT, segmentCount, GRU_SIZE],
-    pathwayState: [segmentCount, TAP_COUNT * 10, TAP_COUNT - 1, LOW_BIN_COUNT],
-  }
-}
+/** The steps in one row of the pathway's output; see `model/denoise/pathway.ts`. */
+export const PATHWAY_STRIDE = 3
+/** Per segment: the pathway's output rows that reach into the next block. */
+export const PATHWAY_STATE_SHAPE = [2, LOW_BIN_COUNT, 32]
+/** The number of steps in a run of the network is a multiple of this. */
+export const STEP_MULTIPLE = PATHWAY_STATE_SHAPE[0] * PATHWAY_STRIDE

@@ -7,21 +7,25 @@ import { FILTER_SIZE, HISTORY_COUNT, LOOKAHEAD_COUNT } from './graphContract'
 import { createNeuralStages } from './neuralStages'
 import { runNetwork } from './runNetwork'
 
-const WARM_UP_STEP_COUNT = 100
-const MAX_SEGMENT_COUNT = 4
-const MIN_SEGMENT_STEP_COUNT = 400
+const WARM_UP_STEP_COUNT = 50
+/** The start of a recording warms up on other audio, which must include speech. */
+const FIRST_WARM_UP_STEP_COUNT = 200
+const MAX_SEGMENT_COUNT = 6
+const MIN_SEGMENT_STEP_COUNT = 500
 /** The feature rows that precede the excerpt's first STFT frame. */
-const PREFIX_ROW_COUNT = WARM_UP_STEP_COUNT + HISTORY_COUNT
+const PREFIX_ROW_COUNT = FIRST_WARM_UP_STEP_COUNT + HISTORY_COUNT
 
 /**
- * Returns the STFT frame of each feature row. Nothing precedes a recording, so
- * the prefix mirrors its start; the lookahead repeats the last frame.
+ * Returns the STFT frame of each feature row. The prefix is the excerpt's end,
+ * and the lookahead repeats the last frame.
  */
 function planFeatureRows(frameCount: number): Int32Array {
   const rowCount = PREFIX_ROW_COUNT + frameCount + LOOKAHEAD_COUNT
   return new Int32Array(rowCount).map((_, row) => {
     const frame = row - PREFIX_ROW_COUNT
-    return frame < 0 ? -frame % frameCount : Math.min(frame, frameCount - 1)
+    if (frame >= 0) return Math.min(frame, frameCount - 1)
+    // The first and the last frame are half silence.
+    return Math.max(frameCount - 2 - (-frame % Math.max(frameCount - 2, 1)), 0)
   })
 }
 
@@ -57,7 +61,10 @@ export function createNeuralDriver(
           MAX_SEGMENT_COUNT,
           Math.ceil(stepCount / MIN_SEGMENT_STEP_COUNT)
         ),
-        warmUpCount: WARM_UP_STEP_COUNT,
+        warmUpCount:
+          range.startHop < WARM_UP_STEP_COUNT
+            ? FIRST_WARM_UP_STEP_COUNT
+            : WARM_UP_STEP_COUNT,
       }
       const filters = await runNetwork(runtime, features, plan, options)
       return (block) =>

@@ -3,12 +3,15 @@ import type { InferenceRuntime, Tensor } from '@/services/inferenceRuntime'
 import {
   FEATURE_COUNT,
   FILTER_SIZE,
-  getStateDims,
+  GRU_LAYER_COUNT,
+  GRU_SIZE,
   HISTORY_COUNT,
+  PATHWAY_STATE_SHAPE,
+  STEP_MULTIPLE,
 } from './graphContract'
 
 /** The steps of all segments in one run: few enough for the CPU cache. */
-const BATCH_STEP_COUNT = 160
+const BATCH_STEP_COUNT = 108
 
 export interface NetworkPlan {
   /** The feature row of the first step whose filter is needed. */
@@ -37,14 +40,14 @@ export async function runNetwork(
   const blockCount = Math.ceil(
     (segmentCount * totalStepCount) / BATCH_STEP_COUNT
   )
-  const blockStepCount = Math.ceil(totalStepCount / blockCount)
+  const blockStepCount =
+    STEP_MULTIPLE * Math.ceil(totalStepCount / blockCount / STEP_MULTIPLE)
   const rowCount = HISTORY_COUNT + blockStepCount
   const filters = new Float32Array(
     segmentCount * segmentStepCount * FILTER_SIZE
   )
-  const stateDims = getStateDims(segmentCount)
-  let gruState = createZeros(stateDims.gruState)
-  let pathwayState = createZeros(stateDims.pathwayState)
+  let pathwayState = createZeros([segmentCount, ...PATHWAY_STATE_SHAPE])
+  let gruState = createZeros([GRU_LAYER_COUNT, segmentCount, GRU_SIZE])
 
   for (
     let step = -warmUpCount;

@@ -6,8 +6,8 @@ import { SPECTRAL_CONTEXT_HOP_COUNT } from './graphContract'
 import { createStftBasis } from './stftBasis'
 
 const HOP_MS = 16
-const QUIET_FRAME_FRACTION = 0.25
-const MAX_QUIET_FRAME_COUNT = 96
+const QUIET_FRAME_FRACTION = 0.2
+const MAX_QUIET_FRAME_COUNT = 160
 
 /** Returns an even sample of the quietest STFT frames, each as its two hops. */
 function findQuietFrames({ hopPowers }: Excerpt): HopRange[] {
