@@ -21,8 +21,11 @@ export function getStandardText(license: string, copyright: string): string {
 /** Splits `text` at blank lines and unwraps it, so that it reflows on a phone. */
 export function splitParagraphs(text: string): string[] {
   return text
+    .replace(/&copy;/g, '©')
+    .replace(/&[mn]dash;/g, '–')
+    .replace(/^_|_$| \\$/gm, '')
     .replace(/^\s*(#+ |[-=*]{3,}\s*$)/gm, '\n')
-    .replace(/^(?=\s*Copyright\b)/gm, '\n')
+    .replace(/^(?=\s*(Copyright [(©\d]|Permission is hereby))/gm, '\n')
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean)

@@ -8,10 +8,13 @@ import { getStandardText, type Component } from './component'
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/
 
 /** For packages that have no license file, and whose `author` is not the holder. */
-const COPYRIGHT_HOLDERS: Record<string, string> = {
-  'onnxruntime-common': 'Microsoft Corporation',
-  'onnxruntime-react-native': 'Microsoft Corporation',
-}
+const COPYRIGHT_HOLDERS: [RegExp, string][] = [
+  [/^onnxruntime-/, 'Microsoft Corporation'],
+  [
+    /^(@react-native\/|deprecated-react-native-|metro-)/,
+    'Meta Platforms, Inc. and affiliates',
+  ],
+]
 
 interface Manifest {
   name: string
@@ -53,10 +56,8 @@ function listBundledDirectories(platform: string): string[] {
 function getCopyright({ name, author }: Manifest): string {
   const authorName =
     typeof author === 'string' ? author.replace(/\s*[<(].*/, '') : author?.name
-  const isMetaPackage = /^(@react-native\/|metro-)/.test(name)
-  const holder = isMetaPackage
-    ? 'Meta Platforms, Inc. and affiliates'
-    : (COPYRIGHT_HOLDERS[name] ?? authorName)
+  const holder =
+    COPYRIGHT_HOLDERS.find(([pattern]) => pattern.test(name))?.[1] ?? authorName
   if (!holder)
     throw new Error(`package ${name} needs an entry in COPYRIGHT_HOLDERS`)
   return `Copyright (c) ${holder}`

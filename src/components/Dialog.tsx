@@ -42,27 +42,35 @@ export function Dialog({
   actions,
 }: DialogProps): ReactElement {
   const styles = useStyles()
-  const { isShort } = useLayoutClass()
+  const { isShort, isLandscapePhone } = useLayoutClass()
   const closeScreen = useCloseScreen()
   return (
     <Overlay placement="center" onDismiss={closeScreen}>
       <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
         <ScrollView
           style={styles.scroll}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            isLandscapePhone && styles.compactContent,
+          ]}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
         >
           {icon && !isShort && <IconTile icon={icon} tone={tone} />}
           <View style={styles.text}>
-            <Typography variant="title" role="heading">
+            <Typography
+              variant={isLandscapePhone ? 'heading' : 'title'}
+              role="heading"
+            >
               {title}
             </Typography>
             {!!message && <Typography>{message}</Typography>}
           </View>
           {children}
         </ScrollView>
-        <View style={styles.actions}>
+        <View
+          style={[styles.actions, isLandscapePhone && styles.compactActions]}
+        >
           {actions.map((action, index) => (
             <Button
               key={action.label}
@@ -90,6 +98,9 @@ const useStyles = createStyles((theme) => ({
   },
   scroll: { flexGrow: 0 },
   content: { padding: spacing.xl, gap: spacing.md },
+  // A rotated phone has about 160 points left above its keyboard.
+  compactContent: { paddingVertical: spacing.md, gap: spacing.sm },
+  compactActions: { paddingVertical: spacing.sm },
   text: { gap: spacing.sm },
   // Buttons whose labels do not fit side by side wrap, the last one on top.
   actions: {

@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 import { createStyles, radius, spacing, useTheme } from '@/theme'
 
+const FADE_HEIGHT = 24
+
 interface FloatingBarProps {
   children: ReactNode
   direction?: 'row' | 'column'
@@ -34,9 +36,14 @@ export function FloatingBar({
       <View style={[StyleSheet.absoluteFill, styles.fade]}>
         <Svg width="100%" height="100%">
           <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <LinearGradient
+              id={gradientId}
+              gradientUnits="userSpaceOnUse"
+              x2={0}
+              y2={FADE_HEIGHT}
+            >
               <Stop offset="0" stopColor={background} stopOpacity={0} />
-              <Stop offset="0.45" stopColor={background} stopOpacity={1} />
+              <Stop offset="1" stopColor={background} stopOpacity={1} />
             </LinearGradient>
           </Defs>
           <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
@@ -53,7 +60,7 @@ const useStyles = createStyles((theme) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingTop: spacing.md,
+    paddingTop: spacing.lg,
     paddingHorizontal: spacing.gutter,
     alignItems: 'center',
     pointerEvents: 'box-none',

@@ -104,7 +104,7 @@ export function Menu({
 }
 
 const useStyles = createStyles((theme) => ({
-  backdrop: { backgroundColor: theme.surface.pressed },
+  backdrop: { backgroundColor: theme.surface.menuBackdrop },
   menu: {
     minWidth: 200,
     borderRadius: radius.bar,

@@ -8,12 +8,14 @@ import {
   type ReactNode,
 } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
-import Animated, { FadeInUp } from 'react-native-reanimated'
+import Animated, { FadeInDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStyles, motion, radius, spacing, useTheme } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Typography } from './Typography'
 
+/** Clears the tallest floating bar. */
+const BOTTOM_OFFSET = 108
 const BASE_DURATION_MS = 2000
 const DURATION_PER_CHARACTER_MS = 40
 
@@ -69,10 +71,15 @@ export function ToastOutlet(): ReactElement | null {
   const toast = useContext(ToastContext)
   if (!toast) return null
   return (
-    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View
+      style={[
+        styles.container,
+        { bottom: Math.max(insets.bottom, spacing.md) + BOTTOM_OFFSET },
+      ]}
+    >
       <Animated.View
         key={toast.message}
-        entering={FadeInUp.duration(motion.durationMs)}
+        entering={FadeInDown.duration(motion.durationMs)}
         style={styles.toast}
       >
         <Icon name={toast.icon} size={18} color={text.inverse} />

@@ -20,6 +20,7 @@ export interface Theme {
     /** The sliding part of a segmented control. */
     thumb: string
     backdrop: string
+    menuBackdrop: string
     /** Laid over a row while it is pressed. */
     pressed: string
     inverse: string
@@ -56,6 +57,7 @@ export const lightTheme: Theme = {
     selected: '#F1F4FF',
     thumb: '#FFFFFF',
     backdrop: 'rgba(17, 24, 39, 0.45)',
+    menuBackdrop: 'rgba(17, 24, 39, 0.1)',
     pressed: 'rgba(17, 24, 39, 0.06)',
     inverse: '#111827',
   },
@@ -97,6 +99,7 @@ export const darkTheme: Theme = {
     selected: '#1A2140',
     thumb: '#39435C',
     backdrop: 'rgba(0, 0, 0, 0.6)',
+    menuBackdrop: 'rgba(0, 0, 0, 0.35)',
     pressed: 'rgba(243, 245, 250, 0.07)',
     inverse: '#F3F5FA',
   },

@@ -33,6 +33,8 @@ export async function renderApp(
   { window = PHONE_WINDOW }: { window?: WindowSize } = {}
 ) {
   const navigationRef = createNavigationContainerRef<ParamListBase>()
+  // Real jobs update the stores between the steps of a test, outside `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
   setWindowSize(window)
   render(
     <SafeAreaProvider

@@ -12,6 +12,15 @@ export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }))
 }
 
+/** Lays out the open menu, which waits for its size, then presses the item. */
+export async function chooseMenuItem(name: string) {
+  const layout = { x: 0, y: 0, width: 200, height: 100 }
+  fireEvent(await screen.findByRole('menuitem', { name }), 'layout', {
+    nativeEvent: { layout },
+  })
+  fireEvent.press(screen.getByRole('menuitem', { name }))
+}
+
 export function findRow(title: string) {
   return screen.findByRole('button', { name: new RegExp(`^${title},`) })
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { importSpeech } from '../../../test/support/app'
 import { renderApp } from '../../../test/support/renderApp'
 import {
+  chooseMenuItem,
   failWrites,
   findRow,
   launchWithServices,
@@ -29,7 +30,7 @@ test('a long press leads to the confirmation', async () => {
   await renderLibrary()
 
   fireEvent(await findRow('Memo'), 'longPress')
-  fireEvent.press(await screen.findByRole('menuitem', { name: 'Delete' }))
+  await chooseMenuItem('Delete')
 
   expect(await screen.findByText('Delete this recording?')).toBeOnTheScreen()
 })

@@ -70,55 +70,61 @@ function RowContent({
   }
 
   return (
-    <SwipeToDelete
-      itemId={recordingId}
-      onDelete={deleteItem.onPress}
-      onSwipe={onSwipe}
-    >
-      <Pressable
-        ref={rowRef}
-        role="button"
-        aria-label={[
-          title,
-          durationSec > 0 && formatSpokenDuration(durationSec),
-          context,
-          status.label,
-        ]
-          .filter(Boolean)
-          .join(', ')}
-        aria-selected={isSelected}
-        accessibilityActions={[
-          { name: 'rename', label: renameItem.label },
-          { name: 'delete', label: deleteItem.label },
-        ]}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-          if (actionName === 'rename') renameItem.onPress()
-          if (actionName === 'delete') deleteItem.onPress()
-        }}
-        onPress={() => {
-          Keyboard.dismiss()
-          openRecording(recordingId)
-        }}
-        onLongPress={() => {
-          haptics.playSelection()
-          setMenuState('open')
-        }}
-        style={({ pressed }) => [
-          styles.row,
-          pressed && styles.pressed,
-          (isSelected || menuState === 'open') && styles.selected,
-        ]}
+    <>
+      <SwipeToDelete
+        itemId={recordingId}
+        onDelete={deleteItem.onPress}
+        onSwipe={onSwipe}
       >
-        <RecordingSummary
-          title={title}
-          details={joinDetails(
-            durationSec > 0 && formatDuration(durationSec),
-            context
-          )}
-          status={status}
-        />
-        <Divider style={styles.divider} />
-      </Pressable>
+        {(isSwiped) => (
+          <Pressable
+            ref={rowRef}
+            role="button"
+            aria-label={[
+              title,
+              durationSec > 0 && formatSpokenDuration(durationSec),
+              context,
+              status.label,
+            ]
+              .filter(Boolean)
+              .join(', ')}
+            aria-selected={isSelected}
+            accessibilityActions={[
+              { name: 'rename', label: renameItem.label },
+              { name: 'delete', label: deleteItem.label },
+            ]}
+            onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+              if (actionName === 'rename') renameItem.onPress()
+              if (actionName === 'delete') deleteItem.onPress()
+            }}
+            onPress={() => {
+              if (isSwiped) return
+              Keyboard.dismiss()
+              openRecording(recordingId)
+            }}
+            onLongPress={() => {
+              if (isSwiped) return
+              haptics.playSelection()
+              setMenuState('open')
+            }}
+            style={({ pressed }) => [
+              styles.row,
+              pressed && styles.pressed,
+              (isSelected || menuState === 'open') && styles.selected,
+            ]}
+          >
+            <RecordingSummary
+              title={title}
+              details={joinDetails(
+                durationSec > 0 && formatDuration(durationSec),
+                context
+              )}
+              status={status}
+            />
+            <Divider style={styles.divider} />
+          </Pressable>
+        )}
+      </SwipeToDelete>
       {menuState !== 'unmounted' && (
         <Menu
           anchorRef={rowRef}
@@ -127,7 +133,7 @@ function RowContent({
           items={[renameItem, deleteItem]}
         />
       )}
-    </SwipeToDelete>
+    </>
   )
 }
 

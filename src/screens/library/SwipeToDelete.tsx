@@ -1,5 +1,5 @@
 import {
-  useLayoutEffect,
+  useEffect,
   useRef,
   useState,
   type ReactElement,
@@ -15,12 +15,13 @@ import { Typography } from '@/components/Typography'
 import { createStyles, PRESSED_OPACITY, spacing, useTheme } from '@/theme'
 
 interface SwipeToDeleteProps {
-  /** The list recycles rows; a new id closes the action at once. */
+  /** The list recycles rows; a new id closes the action. */
   itemId: string
   onDelete(): void
   /** Lets the list close the row that was swiped before. */
   onSwipe(row: SwipeableMethods): void
-  children: ReactNode
+  /** `isSwiped` holds from the start of a swipe until the action closes. */
+  children(isSwiped: boolean): ReactNode
 }
 
 export function SwipeToDelete({
@@ -33,10 +34,12 @@ export function SwipeToDelete({
   const styles = useStyles()
   const { inverse } = useTheme().text
   const swipeableRef = useRef<SwipeableMethods>(null)
-  const [openItemId, setOpenItemId] = useState<string | null>(null)
-  const isOpen = openItemId === itemId
+  const [swipedItemId, setSwipedItemId] = useState<string | null>(null)
+  const isSwiped = swipedItemId === itemId
 
-  useLayoutEffect(() => swipeableRef.current?.reset(), [itemId])
+  useEffect(() => {
+    if (swipedItemId !== null && !isSwiped) swipeableRef.current?.close()
+  }, [swipedItemId, isSwiped])
 
   return (
     <Swipeable
@@ -44,15 +47,15 @@ export function SwipeToDelete({
       overshootRight={false}
       rightThreshold={spacing.xxxl}
       onSwipeableOpenStartDrag={() => {
+        setSwipedItemId(itemId)
         if (swipeableRef.current) onSwipe(swipeableRef.current)
       }}
-      onSwipeableWillOpen={() => setOpenItemId(itemId)}
-      onSwipeableWillClose={() => setOpenItemId(null)}
+      onSwipeableWillClose={() => setSwipedItemId(null)}
       renderRightActions={(_progress, _translation, { close }) => (
         <Pressable
           role="button"
           aria-label={t('delete')}
-          aria-hidden={!isOpen}
+          aria-hidden={!isSwiped}
           onPress={() => {
             close()
             onDelete()
@@ -66,7 +69,7 @@ export function SwipeToDelete({
         </Pressable>
       )}
     >
-      {children}
+      {children(isSwiped)}
     </Swipeable>
   )
 }
