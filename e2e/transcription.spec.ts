@@ -94,6 +94,28 @@ test('search scrolls to a match, and tapping it seeks', async ({ page }) => {
   expect(await getPositionSec(page)).toBeCloseTo(83.69)
 })
 
+test('search reaches the end of a transcript of 3,000 segments', async ({
+  page,
+}) => {
+  await openSample(page, { title: SAMPLE_TITLES.memo })
+  await setSpeechModel(page, { installedLanguages: ['en-US'] })
+  await page.evaluate(() => {
+    window.preview.fakes.transcriber.recognizeChunk = () =>
+      Array.from({ length: 3000 }, (_, index) => ({
+        startMs: 5 * index,
+        endMs: 5 * index + 5,
+        text: `This is ${'a long, '.repeat(index % 6)}line number ${index}.`,
+      }))
+  })
+  await getButton(page, 'Transcribe').click()
+
+  await getButton(page, 'Search the transcript').click()
+  await page.keyboard.type('number 2950')
+
+  await expect(page.getByText('number 2950', { exact: true })).toBeInViewport()
+  expect(await page.getByText('This is').count()).toBeLessThan(100)
+})
+
 test('the exported SRT has the sample’s lines at their times', async ({
   page,
 }) => {

@@ -34,7 +34,15 @@ export async function openSample(
   }: AppOptions & { title?: string; versions?: Version[] } = {}
 ) {
   await openApp(page, options)
-  const recordingId = await addSample(page, title, { isCleaned: true })
+  const recordingId = await addSample(page, title)
+  // Transcripts do not depend on the method, and this one is quicker.
+  await page.evaluate(async (id) => {
+    const result = await window.preview.stores.cleaner.startCleaning(
+      id,
+      'spectral'
+    )
+    if (result.outcome === 'started') await result.completion
+  }, recordingId)
   for (const version of versions) {
     await setSpeechModel(page, {
       installedLanguages: [options.language ?? 'en-US'],

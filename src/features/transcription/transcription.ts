@@ -155,14 +155,12 @@ export function createTranscription(core: CoreStores): Transcription {
   }
 
   async function requestTranscription(
-    target: TranscriptTarget
+    target: TranscriptTarget,
+    language: string
   ): Promise<TranscriptionStartResult> {
     await loadTranscripts(target.recordingId)
     const draft = getDraft(target)
     if (!draft || draft.failure) {
-      const step = await setup.checkSetup()
-      const { language } = setup.store.getState()
-      if (step !== 'ready' || !language) return { outcome: 'setup_required' }
       // The previous job may still be removing its draft.
       await jobs.cancelJobs(target.recordingId, getJobKind(target.version))
       await saveDraft(
@@ -189,13 +187,18 @@ export function createTranscription(core: CoreStores): Transcription {
         return loadTranscripts(recordingId)
       }),
 
-    startTranscription: (target) =>
-      runExclusively(() => requestTranscription(target)).catch(
-        (error: unknown) => ({
-          outcome: 'failed',
-          failure: toFailure(error),
-        })
-      ),
+    async startTranscription(target) {
+      const step = await setup.checkSetup()
+      const { language } = setup.store.getState()
+      if (step !== 'ready' || !language) return { outcome: 'setup_required' }
+      try {
+        return await runExclusively(() =>
+          requestTranscription(target, language)
+        )
+      } catch (error) {
+        return { outcome: 'failed', failure: toFailure(error) }
+      }
+    },
 
     cancelTranscription: (target) =>
       runExclusively(async () => {

@@ -9,6 +9,7 @@ import { useToast } from '@/components/Toast'
 import { useAppStores } from '@/features/appStoresContext'
 import { matchLanguage } from '@/features/transcription/languages'
 import { useCloseScreen } from '@/navigation/useCloseScreen'
+import { useStepMessage } from '@/screens/speechModel/useStepMessage'
 import { useTheme } from '@/theme'
 import { getLanguageName } from './languageNames'
 import { LanguageRow } from './LanguageRow'
@@ -60,6 +61,7 @@ function LanguageList({ tags }: { tags: string[] }): ReactElement {
 export function LanguageScreen(): ReactElement {
   const { t } = useTranslation('transcript')
   const theme = useTheme()
+  const unsupportedMessage = useStepMessage('unsupported_device')
   const { setup } = useAppStores().transcription
   const { supportedLanguages, step } = useStore(setup.store)
 
@@ -70,8 +72,7 @@ export function LanguageScreen(): ReactElement {
   function renderContent(): ReactElement {
     if (supportedLanguages?.length)
       return <LanguageList tags={supportedLanguages} />
-    if (supportedLanguages)
-      return <Notice message={t('setup.unsupported_device.message')} />
+    if (supportedLanguages) return <Notice message={unsupportedMessage} />
     if (step === 'check_failed')
       return <Notice tone="error" message={t('setup.check_failed.message')} />
     return <ActivityIndicator color={theme.text.muted} />

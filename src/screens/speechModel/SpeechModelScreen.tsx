@@ -13,6 +13,7 @@ import { useFailureMessage } from '@/screens/transcript/useFailureMessage'
 import { DownloadProgress } from './DownloadProgress'
 import { LanguageField } from './LanguageField'
 import { STEP_APPEARANCES } from './stepAppearance'
+import { useStepMessage } from './useStepMessage'
 
 type SpeechModelScreenProps = StaticScreenProps<{
   recordingId: string
@@ -32,6 +33,7 @@ export function SpeechModelScreen({
   const getFailureMessage = useFailureMessage()
   const { icon, tone, content } = STEP_APPEARANCES[step]
   const title = t(`setup.${step}.title`)
+  const message = useStepMessage(step)
   useAnnouncement(title)
 
   useEffect(() => setup.cancelDownload, [setup])
@@ -98,7 +100,7 @@ export function SpeechModelScreen({
       icon={icon}
       tone={tone}
       title={title}
-      message={t(`setup.${step}.message`)}
+      message={message}
       actions={getActions()}
     >
       {content === 'language' && <LanguageField />}

@@ -5,7 +5,7 @@ import { spacing } from '@/theme'
 
 interface PanelMessageProps {
   message: string
-  /** The actions, in one centered row. */
+  /** The actions, centered below the message. */
   children?: ReactNode
 }
 
@@ -30,11 +30,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xs,
   },
-  message: { maxWidth: 340 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.xs,
-  },
+  message: { maxWidth: 360 },
+  actions: { alignItems: 'center', gap: spacing.xs },
 })

@@ -7,6 +7,7 @@ import { useAppStores } from '@/features/appStoresContext'
 import type { TranscriptTarget } from '@/features/transcription/transcript'
 import { useDeviceName } from '@/i18n'
 import { useTranscriptionLanguageName } from '@/screens/language/useTranscriptionLanguageName'
+import { useStepMessage } from '@/screens/speechModel/useStepMessage'
 import { PanelMessage } from './PanelMessage'
 import { useStartTranscription } from './useStartTranscription'
 
@@ -16,6 +17,7 @@ export function TranscribePrompt({
 }: TranscriptTarget): ReactElement {
   const { t } = useTranslation('transcript')
   const navigation = useNavigation()
+  const unsupportedMessage = useStepMessage('unsupported_device')
   const device = useDeviceName()
   const language = useTranscriptionLanguageName()
   const { startTranscription } = useStartTranscription(recordingId)
@@ -25,8 +27,7 @@ export function TranscribePrompt({
     ({ supportedLanguages }) => supportedLanguages?.length === 0
   )
 
-  if (isUnsupported)
-    return <PanelMessage message={t('setup.unsupported_device.message')} />
+  if (isUnsupported) return <PanelMessage message={unsupportedMessage} />
   return (
     <PanelMessage message={t(`intro.${version}`, { device })}>
       <Button

@@ -13,6 +13,7 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
 import { useAppStores } from '@/features/appStoresContext'
@@ -21,6 +22,7 @@ import {
   type TranscriptRow,
 } from '@/features/transcription/transcriptRows'
 import { createStyles, radius, spacing } from '@/theme'
+import { useKeyboardHeight } from './useKeyboardHeight'
 import { useListScroll } from './useListScroll'
 
 /** A taller header holds the player, which following must not scroll away. */
@@ -56,6 +58,12 @@ export function TranscriptList({
   const { t } = useTranslation('transcript')
   const styles = useStyles()
 
+  const keyboardHeight = useKeyboardHeight()
+  // Android's keyboard height leaves out the navigation bar below it.
+  const coveredHeight = Math.max(
+    bottomInset,
+    keyboardHeight + useSafeAreaInsets().bottom
+  )
   const { player } = useAppStores()
   const currentIndex = useStore(player.store, ({ positionSec }) =>
     findRowIndex(rows, 1000 * positionSec)
@@ -70,7 +78,7 @@ export function TranscriptList({
   const [isPastHeader, setIsPastHeader] = useState(false)
   const scroll = useListScroll(listRef, rows, contentKey, {
     top: toolbarHeight,
-    bottom: bottomInset,
+    bottom: coveredHeight,
   })
   const isToolbarPinned = !header || headerHeight === 0 || isPastHeader
 
@@ -100,7 +108,10 @@ export function TranscriptList({
     if (focus?.timeMs != null)
       scroll.revealRow(Math.max(0, findRowIndex(rows, focus.timeMs)))
   })
-  useEffect(() => revealFocus(), [focus?.key, focus?.timeMs, toolbarHeight])
+  useEffect(
+    () => revealFocus(),
+    [focus?.key, focus?.timeMs, toolbarHeight, coveredHeight]
+  )
 
   function handleScroll({
     nativeEvent,
@@ -156,7 +167,7 @@ export function TranscriptList({
           </>
         }
         ListFooterComponent={
-          <View style={{ paddingBottom: bottomInset + spacing.sm }}>
+          <View style={{ paddingBottom: coveredHeight + spacing.sm }}>
             {footer}
           </View>
         }

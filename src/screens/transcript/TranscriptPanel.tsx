@@ -1,6 +1,5 @@
 import {
   useEffect,
-  useMemo,
   useState,
   type ComponentProps,
   type ReactElement,
@@ -9,11 +8,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { useRecording } from '@/features/recordings/useRecording'
-import {
-  getOtherVersion,
-  TRANSCRIPT_VERSIONS,
-} from '@/features/transcription/transcript'
-import { buildRows } from '@/features/transcription/transcriptRows'
+import { TRANSCRIPT_VERSIONS } from '@/features/transcription/transcript'
 import { getMatchSegment } from '@/features/transcription/transcriptSearch'
 import { useTranscripts } from '@/features/transcription/useTranscripts'
 import { useLayoutClass } from '@/theme'
@@ -26,6 +21,7 @@ import { TranscriptRowView } from './TranscriptRowView'
 import { TranscriptToolbar } from './TranscriptToolbar'
 import { useDifferences, type Differences } from './useDifferences'
 import { useOpenTranscripts } from './useOpenTranscripts'
+import { usePanelRows } from './usePanelRows'
 import { useSelectedVersion } from './useSelectedVersion'
 import {
   useTranscriptSearch,
@@ -94,21 +90,7 @@ export function TranscriptPanel({
   const columns = isSideBySide
     ? TRANSCRIPT_VERSIONS
     : TRANSCRIPT_VERSIONS.filter((item) => item === version)
-  const [original, cleaned] = TRANSCRIPT_VERSIONS.map((item) =>
-    columns.includes(item)
-      ? (transcripts?.[item].finished ?? transcripts?.[item].draft)
-      : undefined
-  )
-  const rows = useMemo(
-    () =>
-      buildRows({ original: original?.segments, cleaned: cleaned?.segments }),
-    [original, cleaned]
-  )
-  const runningVersion =
-    version &&
-    [version, getOtherVersion(version)].find(
-      (item) => transcripts?.[item].draft?.failure === null
-    )
+  const { rows, rowsKey } = usePanelRows(transcripts, columns)
 
   useEffect(
     () => onSearchActiveChange?.(search.isOpen),
@@ -147,18 +129,14 @@ export function TranscriptPanel({
     >
       <TranscriptList
         rows={rows}
-        contentKey={`${original?.id}/${cleaned?.id}/${search.isOpen}/${width}`}
+        contentKey={`${rowsKey}/${search.isOpen}/${width}`}
         focus={getFocus(search, differences)}
         header={!search.isOpen && header}
         toolbar={
           <TranscriptToolbar
             hasText={hasText}
             isSideBySide={isSideBySide}
-            runningTarget={
-              runningVersion
-                ? { recordingId, version: runningVersion }
-                : undefined
-            }
+            target={version && { recordingId, version }}
             search={search}
             differences={differences}
           />

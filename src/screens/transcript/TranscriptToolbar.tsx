@@ -7,9 +7,9 @@ import {
 } from '@/features/transcription/transcript'
 import { spacing } from '@/theme'
 import { DifferenceBar } from './DifferenceBar'
+import { DraftStatus } from './DraftStatus'
 import { SearchBar } from './SearchBar'
 import { TitleBar } from './TitleBar'
-import { TranscriptionProgress } from './TranscriptionProgress'
 import type { Differences } from './useDifferences'
 import type { TranscriptSearch } from './useTranscriptSearch'
 import { VersionLabel } from './VersionLabel'
@@ -18,7 +18,8 @@ interface TranscriptToolbarProps {
   /** False under Removed, and while the selected version has no finished text. */
   hasText: boolean
   isSideBySide: boolean
-  runningTarget: TranscriptTarget | undefined
+  /** `null` under Removed. */
+  target: TranscriptTarget | null
   search: TranscriptSearch
   differences: Differences
 }
@@ -27,7 +28,7 @@ interface TranscriptToolbarProps {
 export function TranscriptToolbar({
   hasText,
   isSideBySide,
-  runningTarget,
+  target,
   search,
   differences,
 }: TranscriptToolbarProps): ReactElement {
@@ -57,9 +58,7 @@ export function TranscriptToolbar({
     <View style={styles.toolbar}>
       {!search.isOpen && <Divider style={styles.divider} />}
       {renderControls()}
-      {runningTarget && !search.isOpen && (
-        <TranscriptionProgress {...runningTarget} />
-      )}
+      {target && !search.isOpen && <DraftStatus {...target} />}
       {isSideBySide && differences.differenceIndex === null && (
         <View aria-hidden style={styles.columns}>
           {TRANSCRIPT_VERSIONS.map((version) => (

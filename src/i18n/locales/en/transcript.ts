@@ -3,7 +3,7 @@ export const transcript = {
   transcribe: 'Transcribe',
   intro: {
     original: 'Read the Original as text, made on {{device}}.',
-    cleaned: 'Read the Cleaned version as text, made on {{device}}.',
+    cleaned: 'Read the Cleaned audio as text, made on {{device}}.',
   },
   removed:
     'Removed audio has no transcript. Switch to Original or Cleaned to read along.',
@@ -83,7 +83,7 @@ export const transcript = {
     unsupported_device: {
       title: 'Transcription isn’t available',
       message:
-        'Transcription is not available on this device. It needs iOS 26, or Android 14 with on-device speech recognition. Cleaning and export still work.',
+        'Transcription is not available on this device. It needs {{system}} or later, with on-device speech recognition. Cleaning and export still work.',
     },
     unsupported_language: {
       title: 'Choose a language',

@@ -91,7 +91,7 @@ export const transcript: Translation<typeof english> = {
     unsupported_device: {
       title: 'Transcription indisponible',
       message:
-        'La transcription n’est pas disponible sur cet appareil. Elle demande iOS\u00a026, ou Android\u00a014 avec la reconnaissance vocale sur l’appareil. Le nettoyage et l’export fonctionnent toujours.',
+        'La transcription n’est pas disponible sur cet appareil. Elle demande {{system}} ou plus récent, avec la reconnaissance vocale hors ligne. Le nettoyage et l’export fonctionnent toujours.',
     },
     unsupported_language: {
       title: 'Choisissez une langue',
