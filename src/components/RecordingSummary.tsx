@@ -31,9 +31,11 @@ export function RecordingSummary({
           {title}
         </Typography>
         <View style={styles.details}>
-          <Typography variant="label" isMuted style={styles.detailsText}>
-            {details}
-          </Typography>
+          {details !== '' && (
+            <Typography variant="label" isMuted style={styles.detailsText}>
+              {details}
+            </Typography>
+          )}
           <Badge label={status.label} tone={status.tone} />
         </View>
       </View>

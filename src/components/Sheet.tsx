@@ -32,10 +32,12 @@ export function Sheet({
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const { isWide, isShort } = useLayoutClass()
+  const { isWide, isLandscapePhone, hasLargeText } = useLayoutClass()
   const [viewportHeight, setViewportHeight] = useState(0)
   const [contentHeight, setContentHeight] = useState(0)
   const isOverflowing = contentHeight > viewportHeight + 1
+  // With large text, a pinned footer would leave the content no room.
+  const isFooterPinned = !!footer && (hasList || !hasLargeText)
   const { style, headerDrag, bodyDrag, dismiss } = useSheetMotion({
     isCentered: isWide,
     canBodyScroll: hasList || isOverflowing,
@@ -53,19 +55,22 @@ export function Sheet({
           isWide
             ? styles.centered
             : { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+          isLandscapePhone && styles.landscape,
           hasList && styles.tall,
           style,
         ]}
       >
         <GestureDetector gesture={headerDrag}>
-          <View style={[styles.header, isShort && styles.shortHeader]}>
+          <View
+            style={[styles.header, isLandscapePhone && styles.landscapeHeader]}
+          >
             {!isWide && <View style={styles.handle} />}
             <View style={styles.titleRow}>
               <View style={styles.fill}>
                 <Typography
                   variant="title"
                   role="heading"
-                  numberOfLines={isShort ? 1 : 2}
+                  numberOfLines={isLandscapePhone ? 1 : 2}
                 >
                   {title}
                 </Typography>
@@ -97,13 +102,16 @@ export function Sheet({
             onContentSizeChange={(_, height) => setContentHeight(height)}
           >
             <GestureDetector gesture={bodyDrag} touchAction="pan-y">
-              <View style={[styles.content, !!footer && styles.aboveFooter]}>
+              <View
+                style={[styles.content, isFooterPinned && styles.aboveFooter]}
+              >
                 {children}
+                {!isFooterPinned && footer}
               </View>
             </GestureDetector>
           </ScrollView>
         )}
-        {!!footer && (
+        {isFooterPinned && (
           <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>
             {footer}
           </View>
@@ -127,6 +135,7 @@ const useStyles = createStyles((theme) => ({
     paddingBottom: spacing.xl,
     borderRadius: radius.sheet,
   },
+  landscape: { maxWidth: 720 },
   tall: { height: 680 },
   header: {
     paddingTop: spacing.xxl,
@@ -135,7 +144,7 @@ const useStyles = createStyles((theme) => ({
     // The close button's touch target is wider than its circle.
     paddingRight: spacing.xl - 6,
   },
-  shortHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  landscapeHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   handle: {
     position: 'absolute',
     top: spacing.sm,

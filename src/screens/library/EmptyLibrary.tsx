@@ -16,7 +16,7 @@ export function EmptyLibrary({
   const { t } = useTranslation('library')
   const theme = useTheme()
   const device = useDeviceName()
-  const { isWide, isShort, isLandscapePhone } = useLayoutClass()
+  const { isWide, isShort, isLandscapePhone, hasLargeText } = useLayoutClass()
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -25,7 +25,7 @@ export function EmptyLibrary({
       <UnreadableRecordsNotice />
       <View style={[styles.hero, isLandscapePhone && styles.heroRow]}>
         {/* In a wide window, the other pane has the artwork. */}
-        {!isWide && (
+        {!isWide && !hasLargeText && (
           <WaveformArtwork
             width={isShort ? 190 : 236}
             voiceColor={theme.accent.solid}
@@ -34,7 +34,7 @@ export function EmptyLibrary({
         )}
         <View style={styles.text}>
           <Typography
-            variant={isWide || isShort ? 'title' : 'display'}
+            variant={isWide || isShort || hasLargeText ? 'title' : 'display'}
             role="heading"
             isCentered
           >

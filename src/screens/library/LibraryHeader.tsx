@@ -21,12 +21,14 @@ export function LibraryHeader({
 }: LibraryHeaderProps): ReactElement {
   const { t } = useTranslation(['library', 'common'])
   const navigation = useNavigation()
-  const { isLandscapePhone } = useLayoutClass()
+  const { isLandscapePhone, hasLargeText } = useLayoutClass()
   const viewStore = useLibraryViewStore()
   const query = useStore(viewStore, (view) => view.query)
   const searchField = hasSearch && (
     <SearchField
-      placeholder={t('search.placeholder')}
+      placeholder={t(
+        hasLargeText ? 'search.shortPlaceholder' : 'search.placeholder'
+      )}
       value={query}
       onChangeText={(text) => viewStore.setState({ query: text })}
       style={isLandscapePhone ? styles.inlineSearch : styles.search}
@@ -69,6 +71,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm + 2,
   },
   title: { flex: 1 },
-  search: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+  search: {
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+  },
   inlineSearch: { flex: 2 },
 })

@@ -31,7 +31,7 @@ test('a fresh install shows the empty state and "0 of 10 free used"', async () =
 test('the splash screen stays until the stored state is loaded', async () => {
   const services = createTestServices()
   const hideSplashScreen = jest.spyOn(services.device, 'hideSplashScreen')
-  let finishRead = (_keys: string[]) => {}
+  let finishRead: (keys: string[]) => void = () => {}
   jest
     .spyOn(services.keyValueStorage, 'getAllKeys')
     .mockReturnValueOnce(new Promise((resolve) => (finishRead = resolve)))

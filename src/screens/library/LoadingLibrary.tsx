@@ -39,7 +39,11 @@ const useStyles = createStyles((theme) => ({
     borderRadius: radius.button,
     backgroundColor: theme.surface.control,
   },
-  search: { height: sizes.touchTarget, marginVertical: spacing.xs },
+  search: {
+    height: sizes.touchTarget,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+  },
   row: {
     height: 71,
     flexDirection: 'row',

@@ -19,7 +19,7 @@ export function NoSelection(): ReactElement {
     <View style={styles.pane}>
       <WaveformArtwork
         width={260}
-        voiceColor={theme.text.disabled}
+        voiceColor={theme.accent.solid}
         noiseColor={theme.line.track}
       />
       <View style={styles.text}>
@@ -43,5 +43,5 @@ const useStyles = createStyles((theme) => ({
     gap: spacing.xxxl,
     backgroundColor: theme.surface.card,
   },
-  text: { maxWidth: 340, gap: spacing.sm },
+  text: { maxWidth: 400, gap: spacing.sm },
 }))

@@ -88,8 +88,11 @@ export function PaywallScreen({
           >
             {!isShort && !hasLargeText && artwork}
             {pitch}
+            {hasLargeText && (
+              <View style={styles.inlineActions}>{actions}</View>
+            )}
           </ScrollView>
-          <View style={styles.actions}>{actions}</View>
+          {!hasLargeText && <View style={styles.actions}>{actions}</View>}
         </>
       )}
     </PaywallFrame>
@@ -121,6 +124,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     gap: spacing.sm,
   },
+  inlineActions: { gap: spacing.sm },
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
   actionColumn: { flexGrow: 1, paddingTop: 0 },

@@ -52,7 +52,7 @@ export const common = {
       'This recording is already clean; nothing was changed. It doesn’t count as a free recording.',
     cleanPremium: 'This recording is already clean; nothing was changed.',
     quietVoice:
-      'The noise is low, so nothing was changed. But the voice is very quiet too, only {{snr}} dB above it, and cleaning may still help.',
+      'This recording is already clean; nothing was changed. But the voice is very quiet too, only {{snr}} dB above the noise, so cleaning may still help.',
     silent:
       'This recording is silent, so there is nothing to clean. Check that it is the right file.',
   },

@@ -16,6 +16,7 @@ export const library = {
   },
   search: {
     placeholder: 'Search titles and transcripts',
+    shortPlaceholder: 'Search',
     inTranscript: 'In the transcript',
     resultCount_one: '{{count}} recording found',
     resultCount_other: '{{count}} recordings found',
@@ -31,7 +32,7 @@ export const library = {
   unreadableRecords: {
     title_one: '{{count}} recording couldn’t be opened',
     title_other: '{{count}} recordings couldn’t be opened',
-    message: 'Nothing was deleted. Updating Stillvoice may help.',
+    message: 'Nothing was deleted. An update may fix it.',
   },
   rename: {
     title: 'Rename recording',

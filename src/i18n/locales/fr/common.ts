@@ -56,7 +56,7 @@ export const common: Translation<typeof english> = {
     cleanPremium:
       'Cet enregistrement est déjà propre\u00A0; rien n’a été modifié.',
     quietVoice:
-      'Le bruit est faible, rien n’a donc été modifié. Mais la voix est très faible aussi, à {{snr}}\u00A0dB seulement au-dessus\u00A0: un nettoyage peut aider.',
+      'Cet enregistrement est déjà propre\u00A0; rien n’a été modifié. Mais la voix est très faible aussi, à {{snr}}\u00A0dB seulement au-dessus du bruit\u00A0: un nettoyage peut aider.',
     silent:
       'Cet enregistrement est muet, il n’y a rien à nettoyer. Vérifiez qu’il s’agit du bon fichier.',
   },

@@ -19,6 +19,7 @@ export const library: Translation<typeof english> = {
   },
   search: {
     placeholder: 'Titres et transcriptions',
+    shortPlaceholder: 'Rechercher',
     inTranscript: 'Dans le texte',
     resultCount_one: '{{count}} enregistrement trouvé',
     resultCount_other: '{{count}} enregistrements trouvés',
