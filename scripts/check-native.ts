@@ -59,6 +59,13 @@ function checkAutolinking(): void {
   assertEmpty(unlinkedNames, 'not linked on both platforms:')
 }
 
+function checkPodInstallation(): void {
+  const { project } = JSON.parse(runCommand('react-native', ['config']))
+  if (!project.ios.automaticPodsInstallation) {
+    throw new Error('project.ios.automaticPodsInstallation must be true')
+  }
+}
+
 function checkPatches(): void {
   runCommand('patch-package', ['--error-on-fail', '--error-on-warn'])
 }
@@ -85,6 +92,7 @@ runChecks({
   "nitrogen's output is current": checkGeneratedCode,
   'Swift and Kotlin declare every method of the specs': checkSignatures,
   'autolinking finds every module': checkAutolinking,
+  '`npm run ios` installs the pods': checkPodInstallation,
   'patches apply': checkPatches,
   'Kotlin passes ktlint': checkKotlinStyle,
   'Swift parses': checkSwiftSyntax,
