@@ -8,7 +8,10 @@
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
-    <!-- react-native-screens does not support predictive back. -->
+    <!--
+        enableOnBackInvokedCallback: react-native-screens does not support predictive back.
+        largeHeap: a PCM block passed to JavaScript stays on the Java heap until both runtimes collect it.
+    -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -19,6 +22,7 @@
         android:hasFragileUserData="true"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
+        android:largeHeap="true"
         android:localeConfig="@xml/locales_config"
         android:theme="@style/AppTheme">
 
