@@ -36,7 +36,7 @@ export async function openExportSheet(
   return recordingId
 }
 
-/** Stops graphs from running once the export has passed `progress`. Returns a function that resumes them. */
+/** Holds the export once it has passed `progress`; the result resumes it. */
 export async function holdExport(
   page: Page,
   recordingId: string,

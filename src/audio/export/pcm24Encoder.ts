@@ -8,7 +8,7 @@ export const BYTES_PER_SAMPLE = BITS_PER_SAMPLE / 8
 /** Leaves 1 dB for true peaks that the limiter underestimates, near Nyquist. */
 const PEAK_CEILING_DBFS = -2
 
-/** What a sample is multiplied by to bring each stored byte to the units place. */
+/** The factors that shift each stored byte of a sample into the lowest 8 bits. */
 const BYTE_SCALES: Record<ByteOrder, number[]> = {
   little: [1, 2 ** -8, 2 ** -16],
   big: [2 ** -16, 2 ** -8, 1],

@@ -14,6 +14,7 @@ import {
 } from '../../../test/support/decodedAudio'
 import { declareThreeHours, getPeak } from '../../../test/support/exportAudio'
 import { renderApp } from '../../../test/support/renderApp'
+import { pressButton } from '../../../test/support/screens'
 import type { SpeechFileOptions } from '../../../test/support/signals'
 import { listCacheFiles } from '../../../test/support/storage'
 
@@ -53,11 +54,6 @@ async function openExportSheet({
 
 function getFormatOption(name: string) {
   return screen.getByRole('radio', { name: new RegExp(`^${name}`) })
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name })
-  await act(async () => fireEvent.press(button))
 }
 
 function selectFormat(name: string) {
@@ -100,7 +96,7 @@ describe('a free user', () => {
     await pressButton(/^Buy/)
     await pressButton('Continue')
 
-    expect(getFormatOption('AIFF')).toBeChecked()
+    await waitFor(() => expect(getFormatOption('AIFF')).toBeChecked())
   })
 })
 

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { planExport, type ExportFormat } from '@/audio/export/exportPlan'
 import { Button } from '@/components/Button'
 import { ListGroup } from '@/components/ListGroup'
@@ -16,6 +17,7 @@ import type { Recording } from '@/features/recordings/recording'
 import { getPcmFile } from '@/features/recordings/recordingFiles'
 import { joinDetails, useFormatters } from '@/i18n'
 import { usePaywall } from '@/navigation/usePaywall'
+import { spacing, useLayoutClass } from '@/theme'
 import { FailureNotice, PlanNotice } from './ExportNotices'
 import { ExportProgress } from './ExportProgress'
 import { FormatOptions } from './FormatOptions'
@@ -29,6 +31,7 @@ export function ExportSheet({
 }): ReactElement {
   const { t } = useTranslation(['exportAudio', 'common'])
   const { formatChannels, formatDuration, formatSampleRate } = useFormatters()
+  const { isLandscapePhone } = useLayoutClass()
   const { services } = useAppStores()
   const isPremium = useIsPremium()
   const openPaywall = usePaywall()
@@ -39,6 +42,7 @@ export function ExportSheet({
 
   const source = getPcmFile(services.fileStorage, recording, 'original')
   const plan = planExport(source, format)
+  const columnStyle = isLandscapePhone && styles.column
   const formatName = format.toUpperCase()
 
   async function selectFormat(nextFormat: ExportFormat): Promise<void> {
@@ -104,28 +108,40 @@ export function ExportSheet({
         </>
       }
     >
-      <FormatOptions
-        source={source}
-        selectedFormat={format}
-        isDisabled={isExporting}
-        onSelect={(nextFormat) => void selectFormat(nextFormat)}
-      />
-      <ListGroup>
-        <ListRow
-          label={t('sampleRate')}
-          value={t(plan.isResampled ? 'changedRate' : 'sameRate', {
-            rate: formatSampleRate(plan.output.sampleRate),
-            sourceRate: formatSampleRate(recording.sampleRate),
-          })}
-        />
-        <SwitchRow
-          label={t('normalize')}
-          description={t('normalizeDetail')}
-          value={normalizeLoudness}
-          isDisabled={isExporting}
-          onChange={setNormalizeLoudness}
-        />
-      </ListGroup>
+      <View style={isLandscapePhone ? styles.columns : styles.stack}>
+        <View style={columnStyle}>
+          <FormatOptions
+            source={source}
+            selectedFormat={format}
+            isDisabled={isExporting}
+            onSelect={(nextFormat) => void selectFormat(nextFormat)}
+          />
+        </View>
+        <View style={columnStyle}>
+          <ListGroup>
+            <ListRow
+              label={t('sampleRate')}
+              value={t(plan.isResampled ? 'changedRate' : 'sameRate', {
+                rate: formatSampleRate(plan.output.sampleRate),
+                sourceRate: formatSampleRate(recording.sampleRate),
+              })}
+            />
+            <SwitchRow
+              label={t('normalize')}
+              description={t('normalizeDetail')}
+              value={normalizeLoudness}
+              isDisabled={isExporting}
+              onChange={setNormalizeLoudness}
+            />
+          </ListGroup>
+        </View>
+      </View>
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.lg },
+  columns: { flexDirection: 'row', gap: spacing.lg },
+  column: { flex: 1 },
+})

@@ -68,7 +68,7 @@ function filterCell(
 
 function createIdentity(size: number): number[][] {
   return Array.from({ length: size }, (_, row) =>
-    Array.from({ length: size }, (_unused, column) => Number(row === column))
+    new Array<number>(size).fill(0).fill(1, row, row + 1)
   )
 }
 
@@ -95,7 +95,7 @@ export function designKWeighting(sampleRate: number): TensorMap {
   }
 
   const createMatrix = (rows: number[][]): TensorMap[string] => ({
-    data: Float32Array.from(rows.flat()),
+    data: new Float32Array(rows.flat()),
     dims: [rows.length, rows[0].length],
   })
   return {

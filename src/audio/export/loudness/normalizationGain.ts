@@ -20,7 +20,7 @@ const TARGET_LOUDNESS_LUFS = -16
  * Returns the integrated loudness in LUFS that the limiter's output would have
  * at each of `CANDIDATE_GAINS_DB`; `-Infinity` where every block is gated.
  */
-export async function measureLimitedLoudness(
+async function measureLimitedLoudness(
   inferenceRuntime: InferenceRuntime,
   source: FrameSource,
   limiter: Limiter,

@@ -14,7 +14,7 @@ export const exportAudio: Translation<typeof english> = {
   sameRate: '{{rate}}, inchangée',
   changedRate: '{{rate}} au lieu de {{sourceRate}}',
   normalize: 'Normaliser le volume',
-  normalizeDetail: 'Met la voix au volume d’un podcast, −16\u00A0LUFS',
+  normalizeDetail: 'Rehausse un son faible',
   export: 'Exporter en {{format}}',
   exporting: 'Export en {{format}}',
   chooseWav: 'Choisir plutôt le WAV',
@@ -30,6 +30,6 @@ export const exportAudio: Translation<typeof english> = {
     storageTitle: 'Espace insuffisant',
     storage: 'Libérez de l’espace, puis réessayez.',
     title: 'L’export n’a pas abouti',
-    unknown: 'Votre enregistrement est intact. Réessayez.',
+    unknown: 'Rien n’est perdu. Réessayez.',
   },
 }
