@@ -119,7 +119,7 @@ const useStyles = createStyles((theme) => {
     stacked: { flexDirection: 'column' },
     current: { backgroundColor: theme.surface.selected },
     pressed: { backgroundColor: theme.surface.pressed },
-    time: { lineHeight: 24 },
+    time: { flexShrink: 0, lineHeight: 24 },
     text: { flexShrink: 1 },
     difference: {
       ...mark,

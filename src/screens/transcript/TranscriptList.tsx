@@ -9,7 +9,9 @@ import {
 } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
+  Keyboard,
   View,
+  type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native'
@@ -94,9 +96,11 @@ export function TranscriptList({
     (isPastHeader || headerHeight <= MAX_PASSED_HEADER_HEIGHT)
 
   const followPlayback = useEffectEvent(() => {
-    const isAtRest = !isPlaying && !isPastHeader && currentIndex <= 0
+    // While paused, the cards and notices above the text stay in view.
+    const isAtRest =
+      !isPlaying && !isPastHeader && (headerHeight > 0 || currentIndex <= 0)
     if (isFollowing && canFollow && !isAtRest) {
-      scroll.revealRow(Math.max(0, currentIndex))
+      scroll.revealRow(Math.max(0, currentIndex), { isAnimated: true })
     }
   })
   const playbackKey = `${seekCount}/${isPlaying && currentIndex}`
@@ -105,8 +109,9 @@ export function TranscriptList({
   }, [isLoaded, playbackKey, isFollowing])
 
   const revealFocus = useEffectEvent(() => {
-    if (focus?.timeMs != null)
-      scroll.revealRow(Math.max(0, findRowIndex(rows, focus.timeMs)))
+    if (!focus || focus.timeMs === null) return
+    const index = Math.max(0, findRowIndex(rows, focus.timeMs))
+    scroll.revealRow(index, { isAnimated: false })
   })
   useEffect(
     () => revealFocus(),
@@ -116,13 +121,20 @@ export function TranscriptList({
   function handleScroll({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    setIsPastHeader(nativeEvent.contentOffset.y >= headerHeight)
+    const { y } = nativeEvent.contentOffset
+    setIsPastHeader(y > headerHeight)
     // A screen reader, a keyboard or a mouse wheel scrolls without a drag.
-    if (scroll.trackScroll() && !scroll.isRowVisible(currentIndex))
+    if (scroll.trackScroll(y) && !scroll.isRowVisible(currentIndex))
       setScrolledAtSeekCount(seekCount)
   }
 
+  function handleHeaderLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setHeaderHeight(nativeEvent.layout.height)
+    setIsPastHeader(scroll.getScrollOffset() > nativeEvent.layout.height)
+  }
+
   function handleDragStart(): void {
+    Keyboard.dismiss()
     scroll.handleDragStart()
     setScrolledAtSeekCount(seekCount)
   }
@@ -151,13 +163,7 @@ export function TranscriptList({
         }
         ListHeaderComponent={
           <>
-            <View
-              onLayout={({ nativeEvent }) =>
-                setHeaderHeight(nativeEvent.layout.height)
-              }
-            >
-              {header}
-            </View>
+            <View onLayout={handleHeaderLayout}>{header}</View>
             {isToolbarPinned ? (
               <View style={{ height: toolbarHeight }} />
             ) : (
@@ -172,7 +178,6 @@ export function TranscriptList({
           </View>
         }
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         onCommitLayoutEffect={() => setIsLoaded(rows.length > 0 || isLoaded)}
         onScroll={handleScroll}
         onScrollBeginDrag={handleDragStart}

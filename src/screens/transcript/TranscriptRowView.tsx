@@ -18,10 +18,10 @@ interface TranscriptRowViewProps {
   getHighlights(version: TranscriptVersion, cell: RowCell): Highlight[]
 }
 
-/** Fits "9:59", "59:59" or "3:00:00". */
+/** Fits "9:59", "59:59" or "3:00:00" in the bold of the current row. */
 function getTimeWidth(durationSec: number): number {
-  if (durationSec >= 3600) return 52
-  return durationSec >= 600 ? 39 : 30
+  if (durationSec >= 3600) return 54
+  return durationSec >= 600 ? 41 : 32
 }
 
 export function TranscriptRowView({

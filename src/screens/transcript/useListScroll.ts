@@ -26,11 +26,12 @@ interface ReadingPosition {
 }
 
 export interface ListScroll {
+  getScrollOffset(): number
   isRowVisible(index: number): boolean
   /** Scrolls unless the whole row is visible already. */
-  revealRow(index: number): void
+  revealRow(index: number, options: { isAnimated: boolean }): void
   /** Notes the reading position. Returns false where a scroll was programmatic. */
-  trackScroll(): boolean
+  trackScroll(scrollOffset: number): boolean
   /** The user's finger ends any programmatic scroll. */
   handleDragStart(): void
 }
@@ -45,6 +46,8 @@ export function useListScroll(
   const isMotionReduced = useReducedMotion()
   const readingPositionRef = useRef<ReadingPosition | null>(null)
   const settleDeadlineRef = useRef(0)
+  // FlashList's own offset is wrong by the header's height until the first scroll.
+  const scrollOffsetRef = useRef(0)
 
   function getVisibleHeight(): number {
     return (listRef.current?.getWindowSize().height ?? 0) - top - bottom
@@ -56,8 +59,7 @@ export function useListScroll(
     const list = listRef.current
     const layout = list?.getLayout(index)
     if (!list || !layout) return null
-    const y =
-      list.getFirstItemOffset() + layout.y - list.getAbsoluteLastScrollOffset()
+    const y = list.getFirstItemOffset() + layout.y - scrollOffsetRef.current
     return { offset: y - top, height: layout.height }
   }
 
@@ -96,14 +98,17 @@ export function useListScroll(
   return {
     isRowVisible,
 
-    revealRow(index) {
+    revealRow(index, { isAnimated }) {
       if (!rows[index] || isRowVisible(index)) return
       const offset = Math.max(0, REVEAL_POSITION * getVisibleHeight())
       setReadingPosition(index, offset)
-      scrollToRow(index, offset, !isMotionReduced)
+      scrollToRow(index, offset, isAnimated && !isMotionReduced)
     },
 
-    trackScroll() {
+    getScrollOffset: () => scrollOffsetRef.current,
+
+    trackScroll(scrollOffset) {
+      scrollOffsetRef.current = scrollOffset
       const list = listRef.current
       if (!list || rows.length === 0) return false
       if (Date.now() < settleDeadlineRef.current) return false
