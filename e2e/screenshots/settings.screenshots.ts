@@ -47,10 +47,12 @@ test('storage', async ({ page }) => {
   )
   await addSample(page, SAMPLE_TITLES.podcast)
   await addSample(page, SAMPLE_TITLES.memo, { isCleaned: true })
+  await getButton(page, `Free up space, ${SAMPLE_TITLES.memo}`).waitFor()
   await captureScreen(page, 'settings-storage')
   await getButton(page, `Free up space, ${SAMPLE_TITLES.memo}`).click()
   await captureScreen(page, 'settings-free-up')
   await getButton(page, 'Free up space').click()
+  await page.getByText('Imported file only').waitFor()
   await captureScreen(page, 'settings-freed')
 })
 

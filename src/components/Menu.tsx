@@ -67,7 +67,11 @@ export function Menu({
       backgroundStyle={styles.backdrop}
       popoverStyle={styles.menu}
     >
-      <ScrollView role="menu" alwaysBounceVertical={false}>
+      <ScrollView
+        style={styles.scroll}
+        role="menu"
+        alwaysBounceVertical={false}
+      >
         {items.map((item) => {
           const color = item.isDestructive
             ? theme.status.error.text
@@ -110,9 +114,12 @@ const useStyles = createStyles((theme) => ({
     borderRadius: radius.bar,
     borderWidth: 1,
     borderColor: theme.line.border,
+    // The library sets this one side.
+    borderBottomColor: theme.line.border,
     backgroundColor: theme.surface.raised,
     boxShadow: theme.shadow.floating,
   },
+  scroll: { flexGrow: 0 },
   item: {
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
@@ -122,5 +129,5 @@ const useStyles = createStyles((theme) => ({
     gap: spacing.md,
   },
   pressed: { backgroundColor: theme.surface.pressed },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexShrink: 1, marginRight: 'auto' },
 }))

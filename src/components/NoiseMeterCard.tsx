@@ -13,7 +13,7 @@ const BAR_COUNT = 36
 const MIN_LEVEL_DBFS = -82
 const MAX_LEVEL_DBFS = -16
 
-export const VERDICT_BADGES = {
+const VERDICT_BADGES = {
   noisy: { labelKey: 'status.noisy', tone: 'warning' },
   clean: { labelKey: 'status.cleanAlready', tone: 'success' },
   quiet_voice: { labelKey: 'status.cleanAlready', tone: 'success' },

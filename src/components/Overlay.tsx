@@ -24,7 +24,7 @@ export function Overlay({
       <Pressable
         aria-hidden
         tabIndex={-1}
-        testID="backdrop"
+
         onPress={onDismiss}
         style={StyleSheet.absoluteFill}
       />

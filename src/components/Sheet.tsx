@@ -15,10 +15,8 @@ interface SheetProps {
   title: string
   subtitle?: string
   children: ReactNode
-  /** Stays in view below the scrolling content. */
+  /** Stays in view below the scrolling content, unless the text is large. */
   footer?: ReactNode
-  /** Gives `children`, a virtualized list, a tall unpadded area to fill. */
-  hasList?: boolean
 }
 
 /** The whole content of a route with `OVERLAY_OPTIONS`. Dismissing removes the route. */
@@ -27,7 +25,6 @@ export function Sheet({
   subtitle,
   children,
   footer,
-  hasList = false,
 }: SheetProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
@@ -37,10 +34,10 @@ export function Sheet({
   const [contentHeight, setContentHeight] = useState(0)
   const isOverflowing = contentHeight > viewportHeight + 1
   // With large text, a pinned footer would leave the content no room.
-  const isFooterPinned = !!footer && (hasList || !hasLargeText)
+  const isFooterPinned = !!footer && !hasLargeText
   const { style, headerDrag, bodyDrag, dismiss } = useSheetMotion({
     isCentered: isWide,
-    canBodyScroll: hasList || isOverflowing,
+    canBodyScroll: isOverflowing,
     onClose: useCloseScreen(),
   })
 
@@ -56,7 +53,6 @@ export function Sheet({
             ? styles.centered
             : { paddingBottom: Math.max(insets.bottom, spacing.lg) },
           isLandscapePhone && styles.landscape,
-          hasList && styles.tall,
           style,
         ]}
       >
@@ -89,28 +85,24 @@ export function Sheet({
             </View>
           </View>
         </GestureDetector>
-        {hasList ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <ScrollView
-            style={styles.scroll}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            onLayout={({ nativeEvent }) =>
-              setViewportHeight(nativeEvent.layout.height)
-            }
-            onContentSizeChange={(_, height) => setContentHeight(height)}
-          >
-            <GestureDetector gesture={bodyDrag} touchAction="pan-y">
-              <View
-                style={[styles.content, isFooterPinned && styles.aboveFooter]}
-              >
-                {children}
-                {!isFooterPinned && footer}
-              </View>
-            </GestureDetector>
-          </ScrollView>
-        )}
+        <ScrollView
+          style={styles.scroll}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          onLayout={({ nativeEvent }) =>
+            setViewportHeight(nativeEvent.layout.height)
+          }
+          onContentSizeChange={(_, height) => setContentHeight(height)}
+        >
+          <GestureDetector gesture={bodyDrag} touchAction="pan-y">
+            <View
+              style={[styles.content, isFooterPinned && styles.aboveFooter]}
+            >
+              {children}
+              {!isFooterPinned && footer}
+            </View>
+          </GestureDetector>
+        </ScrollView>
         {isFooterPinned && (
           <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>
             {footer}
@@ -136,7 +128,6 @@ const useStyles = createStyles((theme) => ({
     borderRadius: radius.sheet,
   },
   landscape: { maxWidth: 720 },
-  tall: { height: 680 },
   header: {
     paddingTop: spacing.xxl,
     paddingBottom: spacing.lg,

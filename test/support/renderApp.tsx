@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { App } from '@/App'
 import type { AppStores } from '@/features/appStores'
 import { createOpenRecordingAction } from '@/navigation/useOpenRecording'
+import { addCleanup } from './cleanups'
 
 // Screens wait for real decoding and cleaning.
 configure({ asyncUtilTimeout: 30_000 })
@@ -36,7 +37,7 @@ export async function renderApp(
   // Real jobs update the stores between the steps of a test, outside `act`.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
   setWindowSize(window)
-  render(
+  const { unmount } = render(
     <SafeAreaProvider
       initialMetrics={{
         frame: { x: 0, y: 0, ...window },
@@ -46,6 +47,8 @@ export async function renderApp(
       <App stores={app} navigationRef={navigationRef} />
     </SafeAreaProvider>
   )
+  // Cleanups run last to first, so the app unmounts before its stores shut down.
+  addCleanup(unmount)
   await act(async () => undefined)
 
   return {

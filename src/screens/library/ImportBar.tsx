@@ -27,7 +27,7 @@ export function ImportBar({
         icon="file-up"
         isLoading={isPicking}
         onPress={pickFiles}
-        style={styles.button}
+        style={isLandscapePhone && styles.button}
       />
       {!isPremium && <FreeCounter />}
     </FloatingBar>

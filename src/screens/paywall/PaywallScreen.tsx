@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Typography } from '@/components/Typography'
 import { useAnnouncement } from '@/components/useAnnouncement'
@@ -21,7 +21,8 @@ export function PaywallScreen({
   route,
 }: StaticScreenProps<{ reason: PaywallReason }>): ReactElement {
   const { t } = useTranslation('paywall')
-  const { isShort, isLandscapePhone, hasLargeText } = useLayoutClass()
+  const { isWide, isShort, isLandscapePhone, hasLargeText } = useLayoutClass()
+  const { height } = useWindowDimensions()
   const closeScreen = useCloseScreen()
   const isPremium = useIsPremium()
   // Held here, so that a resize that changes the frame keeps a running request.
@@ -31,9 +32,16 @@ export function PaywallScreen({
   useAnnouncement(isPremium ? title : null)
 
   const artwork = (
-    <View style={[styles.artwork, isShort && styles.shortArtwork]}>
+    <View
+      style={[
+        styles.artwork,
+        isLandscapePhone
+          ? styles.landscapeArtwork
+          : { height: height / 5, maxHeight: 172 },
+      ]}
+    >
       <WaveformArtwork
-        width={isShort ? 170 : 270}
+        width={isLandscapePhone ? 190 : 260}
         voiceColor={brandColors.onFill}
         noiseColor={brandColors.onFillFaint}
       />
@@ -83,6 +91,7 @@ export function PaywallScreen({
       ) : (
         <>
           <ScrollView
+            style={isWide && styles.fitted}
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
@@ -106,18 +115,17 @@ const styles = StyleSheet.create({
     gap: spacing.xxl,
   },
   artwork: {
-    height: 172,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.sheet - 4,
     backgroundColor: brandColors.fill,
   },
-  shortArtwork: {
-    height: 'auto',
+  landscapeArtwork: {
     flexGrow: 1,
     minHeight: 88,
     marginBottom: spacing.sm,
   },
+  fitted: { flexGrow: 0 },
   text: { gap: spacing.xs },
   actions: {
     paddingHorizontal: spacing.xxl,
