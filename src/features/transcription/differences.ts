@@ -5,7 +5,9 @@ import { findWords, getSeparator, type TextRange } from './words'
 
 /** A run of words on which the transcripts disagree. Neither side is "right". */
 export interface Difference {
+  /** When its first and its last word start. */
   timeMs: number
+  lastWordMs: number
   /** Each side's words, up to two segments of them; empty where it has none. */
   excerpts: Record<TranscriptVersion, string>
 }
@@ -88,15 +90,15 @@ export async function compareTranscripts(
     if (slicer.isSliceOver()) await slicer.yieldToEventLoop()
     if (originalStart < originalEnd || cleanedStart < cleanedEnd) {
       const index = differences.length
+      const timesMs = [
+        original.words.slice(originalStart, originalEnd),
+        cleaned.words.slice(cleanedStart, cleanedEnd),
+      ]
+        .filter((words) => words.length > 0)
+        .flatMap((words) => [words[0].timeMs, words[words.length - 1].timeMs])
       differences.push({
-        timeMs: Math.min(
-          originalStart < originalEnd
-            ? original.words[originalStart].timeMs
-            : Infinity,
-          cleanedStart < cleanedEnd
-            ? cleaned.words[cleanedStart].timeMs
-            : Infinity
-        ),
+        timeMs: Math.min(...timesMs),
+        lastWordMs: Math.max(...timesMs),
         excerpts: {
           original: markWords(original, originalStart, originalEnd, index),
           cleaned: markWords(cleaned, cleanedStart, cleanedEnd, index),

@@ -23,12 +23,14 @@ import {
   findRowIndex,
   type TranscriptRow,
 } from '@/features/transcription/transcriptRows'
-import { createStyles, radius, spacing } from '@/theme'
+import { createStyles, radius, sizes, spacing } from '@/theme'
 import { useKeyboardHeight } from './useKeyboardHeight'
 import { useListScroll } from './useListScroll'
 
 /** A taller header holds the player, which following must not scroll away. */
 const MAX_PASSED_HEADER_HEIGHT = 220
+
+const FOLLOW_BUTTON_CLEARANCE = sizes.touchTarget + spacing.sm
 
 interface TranscriptListProps {
   rows: TranscriptRow[]
@@ -59,7 +61,6 @@ export function TranscriptList({
 }: TranscriptListProps): ReactElement {
   const { t } = useTranslation('transcript')
   const styles = useStyles()
-
   const keyboardHeight = useKeyboardHeight()
   // Android's keyboard height leaves out the navigation bar below it.
   const coveredHeight = Math.max(
@@ -124,8 +125,9 @@ export function TranscriptList({
     const { y } = nativeEvent.contentOffset
     setIsPastHeader(y > headerHeight)
     // A screen reader, a keyboard or a mouse wheel scrolls without a drag.
-    if (scroll.trackScroll(y) && !scroll.isRowVisible(currentIndex))
+    if (scroll.trackScroll(y) && !scroll.isRowVisible(currentIndex)) {
       setScrolledAtSeekCount(seekCount)
+    }
   }
 
   function handleHeaderLayout({ nativeEvent }: LayoutChangeEvent): void {
@@ -173,7 +175,9 @@ export function TranscriptList({
           </>
         }
         ListFooterComponent={
-          <View style={{ paddingBottom: coveredHeight + spacing.sm }}>
+          <View
+            style={{ paddingBottom: coveredHeight + FOLLOW_BUTTON_CLEARANCE }}
+          >
             {footer}
           </View>
         }

@@ -110,6 +110,15 @@ test('stepping to a difference plays from just before it', async () => {
   expect(getPlayerState(context).positionSec).toBeCloseTo(7.9, 1)
 })
 
+test('playback stops after the difference', async () => {
+  const context = await openTranscripts(['original', 'cleaned'])
+  await pressControl('button', '2 differences')
+
+  await act(async () => context.app.player.store.setState({ positionSec: 8 }))
+
+  expect(getPlayerState(context).isPlaying).toBe(false)
+})
+
 test('either side of a difference can be played', async () => {
   const context = await openTranscripts(['original', 'cleaned'])
   await pressControl('button', '2 differences')

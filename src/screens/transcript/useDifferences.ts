@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { useAppStores } from '@/features/appStoresContext'
 import {
   compareTranscripts,
@@ -10,8 +10,9 @@ import type {
 } from '@/features/transcription/transcript'
 import { useAsyncResult } from './useAsyncResult'
 
-/** Playback starts this long before a difference, to give it context. */
+/** The context that is played around a difference. */
 const LEAD_IN_SEC = 1.5
+const LEAD_OUT_SEC = 2.5
 
 export interface Differences {
   /** `null` until both transcripts are finished and compared. */
@@ -48,6 +49,21 @@ export function useDifferences(
   const differenceIndex =
     selection?.comparison === comparison ? selection.index : null
   const differences = comparison?.differences ?? []
+
+  useEffect(() => {
+    if (!selection) return
+    const { lastWordMs } = selection.comparison.differences[selection.index]
+    const { seekCount } = player.store.getState()
+    const unsubscribe = player.store.subscribe((state) => {
+      const hasSeeked = state.seekCount !== seekCount
+      if (!hasSeeked && state.positionSec < lastWordMs / 1000 + LEAD_OUT_SEC)
+        return
+      unsubscribe()
+      // After a seek, playback is the user's again.
+      if (!hasSeeked) player.pause()
+    })
+    return unsubscribe
+  }, [player, selection])
 
   function playDifference(index: number): void {
     if (!comparison) return
