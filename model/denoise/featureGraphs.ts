@@ -7,12 +7,18 @@ import {
 } from '@/audio/denoise/graphContract'
 import type { SampleFormat } from '@/services/audioCodecs'
 import { GraphBuilder, type Value } from '../onnx/graphBuilder'
+import { clip } from '../pcm/nodes'
 import { addAnalysisBasisInputs, addHopInputs, addPower, addStft } from './stft'
 
 const MIN_BAND_POWER = 1e-10
 const MIN_MEAN_MAGNITUDE = 1e-12
 const MEAN_DECAY = 0.99
 const BAND_FEATURE_SCALE = 1 / 40
+/** A passage whose peaks lie below this fraction of the loud power is raised to it. */
+const QUIET_POWER_RATIO = 1 / 4
+const MAX_BOOST_POWER_RATIO = 100
+const PEAK_RADIUS = 90
+const BOOST_SMOOTHING_RADIUS = 15
 
 /** Cuts or pads axis 1 of `spectrum`: 8 kHz audio has fewer than `LOW_BIN_COUNT` bins. */
 export function addLowBins(graph: GraphBuilder, spectrum: Value): Value {
@@ -107,6 +113,36 @@ function addRunningMeans(
   ])
 }
 
+/**
+ * Returns the factor, `[stftFrame, 1]`, by which raising quiet passages scales
+ * their low bins' features. The network would take a quiet speaker for noise.
+ */
+function addQuietBoost(graph: GraphBuilder): Value {
+  const addPool = (operator: string, value: Value, radius: number): Value =>
+    graph.addNode(operator, [value], {
+      kernel_shape: [2 * radius + 1],
+      pads: [radius, radius],
+    })
+  const powers = graph.addInput('relativePowers', 'float32', [
+    1,
+    1,
+    'stftFrame',
+  ])
+  const powerGains = graph.addNode('Div', [
+    graph.addScalar(QUIET_POWER_RATIO),
+    addPool('MaxPool', powers, PEAK_RADIUS),
+  ])
+  // A feature grows with the square root of the amplitude.
+  const boosts = graph.addNode('Pow', [
+    clip(graph, powerGains, 1, MAX_BOOST_POWER_RATIO),
+    graph.addScalar(1 / 4),
+  ])
+  return graph.reshape(
+    addPool('AveragePool', boosts, BOOST_SMOOTHING_RADIUS),
+    [-1, 1]
+  )
+}
+
 /** Normalizes the analyzed STFT frames, taken in the order of `frameIndices`. */
 export function buildFeatureGraph(): GraphBuilder {
   const graph = new GraphBuilder()
@@ -139,8 +175,9 @@ export function buildFeatureGraph(): GraphBuilder {
       graph.addScalar(MIN_MEAN_MAGNITUDE),
     ]),
   ])
+  const boosts = graph.addNode('Gather', [addQuietBoost(graph), frameIndices])
   const lowBinFeatures = graph.addNode('Div', [
-    lowBins,
+    graph.addNode('Mul', [lowBins, boosts]),
     graph.concat([scales, scales], 1),
   ])
   graph.addOutput(

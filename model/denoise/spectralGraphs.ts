@@ -1,6 +1,7 @@
 import { SPECTRAL_CONTEXT_HOP_COUNT } from '@/audio/denoise/graphContract'
 import type { SampleFormat } from '@/services/audioCodecs'
 import { GraphBuilder, type Value } from '../onnx/graphBuilder'
+import { clip } from '../pcm/nodes'
 import {
   addAnalysisBasisInputs,
   addHopInputs,
@@ -11,8 +12,10 @@ import {
   addStft,
 } from './stft'
 
-/** A bin with this multiple of the noise power gets a gain of one half. */
-const NOISE_SCALE = 9
+/** A bin with this multiple of the noise power gets a raw gain of one half. */
+const NOISE_SCALE = 12
+/** Restores the peaks of speech, which smoothing lowers. */
+const MAKEUP_GAIN = 1.2
 /** These bins lie below 80 Hz, where there is rumble and hum but no voice. */
 const MUTED_BIN_COUNT = 3
 const MIN_NOISE_POWER = 1e-20
@@ -80,9 +83,18 @@ export function buildSpectralFilterGraph(
     noisePower,
     graph.addScalar(NOISE_SCALE),
   ])
-  const gains = addSmoothing(
+  const rawGains = graph.addNode('Div', [
+    power,
+    graph.addNode('Add', [power, threshold]),
+  ])
+  const gains = clip(
     graph,
-    graph.addNode('Div', [power, graph.addNode('Add', [power, threshold])])
+    graph.addNode('Mul', [
+      addSmoothing(graph, rawGains),
+      graph.addScalar(MAKEUP_GAIN),
+    ]),
+    0,
+    1
   )
   const highPassGains = graph.addNode('Pad', [
     graph.slice(gains, 0, MUTED_BIN_COUNT),

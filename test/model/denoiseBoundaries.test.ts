@@ -4,7 +4,7 @@ import {
   getSiSdrDb,
   joinSignals,
   synthesizePinkNoise,
-} from '../support/denoising'
+} from '../support/signalMath'
 import {
   addNoise,
   cleanMono,

@@ -1,13 +1,16 @@
+import { createHops } from '@/audio/denoise/excerpt'
 import {
   BAND_COUNT,
   FEATURE_COUNT,
   HISTORY_COUNT,
+  LOOKAHEAD_COUNT,
   LOW_BIN_COUNT,
 } from '@/audio/denoise/graphContract'
 import { createNeuralStages } from '@/audio/denoise/neuralStages'
 import { runNetwork } from '@/audio/denoise/runNetwork'
 import type { InferenceRuntime } from '@/services/inferenceRuntime'
-import { getErrorDb, getSiSdrDb, TASK_OPTIONS } from '../support/denoising'
+import { TASK_OPTIONS } from '../support/denoising'
+import { getErrorDb, getSiSdrDb } from '../support/signalMath'
 import {
   cleanMono,
   getMean,
@@ -30,18 +33,21 @@ async function denoiseAsPublished(
   samples: Float32Array
 ) {
   const hopCount = samples.length / 480
-  const excerpt = {
-    format: { sampleRate: 48000, channelCount: 1, sampleFormat: 'float32' },
-    hopFrameCount: 480,
-    hopCount,
-    samples,
-    dcOffsets: Float32Array.of(0),
+  const format = {
+    sampleRate: 48000,
+    channelCount: 1,
+    sampleFormat: 'float32',
+  } as const
+  // The authors append silence, for the lookahead of the last frames.
+  const hops = {
+    ...createHops(format, samples, 480),
+    hopCount: hopCount + LOOKAHEAD_COUNT,
   }
   const stages = createNeuralStages(runtime, 480)
-  const analysis = await stages.analyzeFrames(excerpt, Float32Array.of(1))
+  const analysis = await stages.analyzeFrames(hops, Float32Array.of(1))
   const features = await stages.computeFeatures(analysis, {
-    // The reference ran on the input followed by silence.
     frameIndices: new Int32Array(analysis.frameCount).map((_, row) => row),
+    relativePowers: new Float32Array(analysis.frameCount).fill(1),
     initialMeans: Float32Array.of(
       ...createRamp(-60, -90, BAND_COUNT),
       ...createRamp(1e-3, 1e-4, LOW_BIN_COUNT)
@@ -57,7 +63,7 @@ async function denoiseAsPublished(
     warmUpCount: 0,
   }
   const filters = await runNetwork(runtime, features, plan, TASK_OPTIONS)
-  return stages.applyFilters(excerpt, { startHop: 0, hopCount }, filters)
+  return stages.applyFilters(hops, { startHop: 0, hopCount }, filters)
 }
 
 describe('fed as the stock model is', () => {

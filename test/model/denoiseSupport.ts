@@ -4,13 +4,8 @@ import { DEFAULT_STRENGTH, getDryGain } from '@/audio/cleanupSettings'
 import type { Precision } from '../../model/denoise/layers'
 import { readPublishedGraphs } from '../../model/denoise/modelArchive'
 import { createWeightReader } from '../../model/denoise/weights'
-import {
-  addSignals,
-  createNeuralRuntime,
-  denoiseChannels,
-  getLevelDb,
-  joinSignals,
-} from '../support/denoising'
+import { createNeuralRuntime, denoiseChannels } from '../support/denoising'
+import { addSignals, getLevelDb, joinSignals } from '../support/signalMath'
 import { decodeWithFfmpeg } from './exportSupport'
 
 export const SAMPLE_RATE = 16000

@@ -3,8 +3,7 @@ import { throwIfCancelled, type TaskOptions } from '@/services/cancellation'
 import type { AudioServices } from '@/services/services'
 import type { FrameRange, PcmFile } from '../pcm'
 import type { MethodDriver } from './denoiseMethod'
-import { readExcerpt, splitHops, type Excerpt } from './excerpt'
-import { createPcmSamples } from './pcmSamples'
+import { getArrayType, readExcerpt, splitHops, type Excerpt } from './excerpt'
 
 const LEAD_IN_SEC = 2
 const LEAD_OUT_SEC = 0.2
@@ -75,10 +74,8 @@ export async function denoiseRange(
     hopFrameCount
   )
 
-  const output = createPcmSamples(
-    original.format,
-    rangeHopCount * hopFrameCount
-  )
+  const SampleArray = getArrayType(original.format)
+  const output = new SampleArray(rangeHopCount * hopFrameCount * channelCount)
   const startHop = countHopsBefore(excerpt, leadInHopCount)
   const hopCount =
     countHopsBefore(excerpt, leadInHopCount + rangeHopCount) - startHop

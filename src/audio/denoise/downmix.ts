@@ -5,12 +5,9 @@ const LEVEL_PERCENTILE = 99
 const MAX_GAIN_DB = 60
 
 /** Returns the power, summed over the channels, of the loud 20 ms windows. */
-function getLoudPower({ hopPowers }: Excerpt): number {
-  const windowPowers = Float32Array.from(
-    hopPowers,
-    (power, hop) => (power + (hopPowers[hop + 1] ?? power)) / 2
-  ).sort()
-  return windowPowers[Math.floor((LEVEL_PERCENTILE / 100) * hopPowers.length)]
+export function getLoudPower({ windowPowers }: Excerpt): number {
+  const index = Math.floor((LEVEL_PERCENTILE / 100) * windowPowers.length)
+  return windowPowers.slice().sort()[index]
 }
 
 /**
@@ -18,9 +15,10 @@ function getLoudPower({ hopPowers }: Excerpt): number {
  * Their signs keep opposite-polarity channels from cancelling, and their size
  * brings speech to the level that the network was trained on.
  */
-export function getDownmixWeights(excerpt: Excerpt): Float32Array {
-  const { covariance } = excerpt
-  const { channelCount } = excerpt.format
+export function getDownmixWeights(
+  { format: { channelCount }, covariance }: Excerpt,
+  loudPower: number
+): Float32Array {
   const signs: number[] = []
   let channelPowerSum = 0
   let downmixPower = 0
@@ -34,8 +32,8 @@ export function getDownmixWeights(excerpt: Excerpt): Float32Array {
     channelPowerSum += row[channel]
     downmixPower += row[channel] + 2 * Math.abs(correlation)
   }
-  const loudPower = getLoudPower(excerpt) * (downmixPower / channelPowerSum)
-  const gainDb = TARGET_LEVEL_DBFS - 10 * Math.log10(loudPower)
+  const loudDownmixPower = loudPower * (downmixPower / channelPowerSum)
+  const gainDb = TARGET_LEVEL_DBFS - 10 * Math.log10(loudDownmixPower)
   const gain = 10 ** (Math.min(gainDb, MAX_GAIN_DB) / 20)
   return Float32Array.from(signs, (sign) => sign * gain)
 }

@@ -1,44 +1,76 @@
 import type { PcmFormat, PcmSamples } from '@/services/audioCodecs'
-import type { TensorMap } from '@/services/inferenceRuntime'
+import type { InferenceRuntime, TensorMap } from '@/services/inferenceRuntime'
 import type { AudioServices } from '@/services/services'
 import { splitFrames } from '../framing'
 import { readPcmFrames, type FrameRange, type PcmFile } from '../pcm'
-import { createPcmSamples } from './pcmSamples'
+import { createScratchArray, type ScratchArray } from './scratchArray'
 
 /** A block of this many samples keeps a graph's tensors in the CPU cache. */
 const BLOCK_SAMPLE_COUNT = 64_000
+/** Fewer hops would spend most of a run on their margins. */
+const MIN_BLOCK_HOP_COUNT = 48
 
 export interface HopRange {
   startHop: number
   hopCount: number
 }
 
-/**
- * Part of a recording, in hops, with its digital silence left out: zeros would
- * drag down every level, noise estimate and running mean.
- */
-export interface Excerpt {
+/** Samples that the graphs read in blocks of hops. */
+export interface Hops {
   format: PcmFormat
   hopFrameCount: number
   hopCount: number
+  /** The last hop may be incomplete. */
   samples: PcmSamples
+  /** Per channel, with a full scale of ±1. */
+  dcOffsets: Float32Array
+  getScratch: ScratchArray<PcmSamples>
+}
+
+/**
+ * Part of a recording with its digital silence left out: zeros would drag down
+ * every level, noise estimate and running mean.
+ */
+export interface Excerpt extends Hops {
   /** The index that each hop had before silence was left out. */
   sourceHops: number[]
-  /** The variance of each hop, summed over the channels. */
-  hopPowers: number[]
-  dcOffsets: Float32Array
+  /** The variance of each hop and the next, summed over the channels. */
+  windowPowers: Float32Array
   /** The channels' unnormalized covariance, `[channel, channel]`. */
   covariance: Float32Array
 }
 
-/** Splits `range` into blocks of equal size for one graph run each. */
+export function getArrayType(
+  format: PcmFormat
+): new (length: number) => PcmSamples {
+  return format.sampleFormat === 'int16' ? Int16Array : Float32Array
+}
+
+export function createHops(
+  format: PcmFormat,
+  samples: PcmSamples,
+  hopFrameCount: number
+): Hops {
+  return {
+    format,
+    hopFrameCount,
+    hopCount: Math.ceil(samples.length / format.channelCount / hopFrameCount),
+    samples,
+    dcOffsets: new Float32Array(format.channelCount),
+    getScratch: createScratchArray(getArrayType(format)),
+  }
+}
+
+/** Splits `range` into blocks of equal size, for one graph run each. */
 export function splitHops(
-  { format, hopFrameCount }: Pick<Excerpt, 'format' | 'hopFrameCount'>,
-  { startHop, hopCount }: HopRange,
-  minHopCount = 32
+  { format, hopFrameCount }: Hops,
+  { startHop, hopCount }: HopRange
 ): HopRange[] {
   const hopSampleCount = hopFrameCount * format.channelCount
-  const maxHopCount = Math.max(minHopCount, BLOCK_SAMPLE_COUNT / hopSampleCount)
+  const maxHopCount = Math.max(
+    MIN_BLOCK_HOP_COUNT,
+    BLOCK_SAMPLE_COUNT / hopSampleCount
+  )
   const blockCount = Math.ceil(hopCount / maxHopCount)
   return splitFrames(hopCount, Math.ceil(hopCount / blockCount)).map(
     (block) => ({
@@ -49,43 +81,73 @@ export function splitHops(
 }
 
 /** Fills `samples` with the DC offsets, which the graphs read as silence. */
-function fillWithDcOffsets(samples: PcmSamples, excerpt: Excerpt): void {
-  const fullScale = excerpt.format.sampleFormat === 'int16' ? 32768 : 1
-  const frame = excerpt.dcOffsets.map((offset) => offset * fullScale)
-  if (samples.length === 0) return
-  samples.set(frame)
-  for (let count = frame.length; count < samples.length; count *= 2) {
+function fillWithDcOffsets(
+  samples: PcmSamples,
+  { format, dcOffsets }: Hops
+): void {
+  const fullScale = format.sampleFormat === 'int16' ? 32768 : 1
+  samples.set(dcOffsets.map((offset) => offset * fullScale))
+  for (let count = dcOffsets.length; count < samples.length; count *= 2) {
     samples.copyWithin(count, 0, count)
   }
 }
 
-/** Returns the graph inputs that hold `ranges`, with silence outside the excerpt. */
-export function getHopInputs(excerpt: Excerpt, ranges: HopRange[]): TensorMap {
-  const { format, hopFrameCount } = excerpt
-  const hopSampleCount = hopFrameCount * format.channelCount
+/** Returns the graph inputs that hold `ranges`, with silence outside `hops`. */
+export function getHopInputs(hops: Hops, ranges: HopRange[]): TensorMap {
+  const { hopFrameCount, dcOffsets } = hops
+  const { channelCount } = hops.format
+  const hopSampleCount = hopFrameCount * channelCount
   const totalHopCount = ranges.reduce((sum, range) => sum + range.hopCount, 0)
-  const data = createPcmSamples(format, totalHopCount * hopFrameCount)
+  const data = hops.getScratch(totalHopCount * hopSampleCount)
   let offset = 0
   for (const { startHop, hopCount } of ranges) {
     const target = data.subarray(offset, offset + hopCount * hopSampleCount)
     const firstHop = Math.max(startHop, 0)
-    const stored = excerpt.samples.subarray(
+    const stored = hops.samples.subarray(
       firstHop * hopSampleCount,
-      Math.max(startHop + hopCount, 0) * hopSampleCount
+      (startHop + hopCount) * hopSampleCount
     )
-    if (stored.length < target.length) fillWithDcOffsets(target, excerpt)
-    if (stored.length > 0) {
-      target.set(stored, (firstHop - startHop) * hopSampleCount)
-    }
+    if (stored.length < target.length) fillWithDcOffsets(target, hops)
+    target.set(stored, (firstHop - startHop) * hopSampleCount)
     offset += target.length
   }
   return {
-    samples: {
-      data,
-      dims: [totalHopCount, hopFrameCount, format.channelCount],
-    },
-    dcOffsets: { data: excerpt.dcOffsets, dims: [format.channelCount] },
+    samples: { data, dims: [totalHopCount, hopFrameCount, channelCount] },
+    dcOffsets: { data: dcOffsets, dims: [channelCount] },
   }
+}
+
+function getWindowPowers(hopPowers: Float32Array): Float32Array {
+  const powers = hopPowers.slice()
+  for (let hop = 0; hop < powers.length - 1; hop++) {
+    powers[hop] = (hopPowers[hop] + hopPowers[hop + 1]) / 2
+  }
+  return powers
+}
+
+export function addInPlace(sums: Float32Array, values: Float32Array): void {
+  for (let index = 0; index < sums.length; index++) sums[index] += values[index]
+}
+
+async function measureHops(
+  runtime: InferenceRuntime,
+  hops: Hops
+): Promise<Record<'hopPowers' | 'meanSums' | 'covariance', Float32Array>> {
+  const { format, hopCount } = hops
+  const hopPowers = new Float32Array(hopCount)
+  const meanSums = new Float32Array(format.channelCount)
+  const covariance = new Float32Array(format.channelCount ** 2)
+  for (const block of splitHops(hops, { startHop: 0, hopCount })) {
+    const { samples } = getHopInputs(hops, [block])
+    const outputs = await runtime.runGraph(
+      `denoise_measure_${format.sampleFormat}`,
+      { samples }
+    )
+    hopPowers.set(outputs.hopPowers.data as Float32Array, block.startHop)
+    addInPlace(meanSums, outputs.meanSums.data as Float32Array)
+    addInPlace(covariance, outputs.covariance.data as Float32Array)
+  }
+  return { hopPowers, meanSums, covariance }
 }
 
 /** Reads and measures `range`, which must lie within the recording. */
@@ -96,69 +158,29 @@ export async function readExcerpt(
   hopFrameCount: number
 ): Promise<Excerpt> {
   const { format } = file
-  const { channelCount } = format
-  const hopSampleCount = hopFrameCount * channelCount
-  const sourceHopCount = Math.ceil(range.frameCount / hopFrameCount)
-  const samples = createPcmSamples(format, sourceHopCount * hopFrameCount)
-  const sourceHops: number[] = []
-  const hopPowers: number[] = []
-  const meanSums = new Float64Array(channelCount)
-  const covariance = new Float32Array(channelCount ** 2)
+  const samples = await readPcmFrames(fileStorage, file, range)
+  const { hopPowers, meanSums, covariance } = await measureHops(
+    inferenceRuntime,
+    createHops(format, samples, hopFrameCount)
+  )
 
-  for (const { startHop, hopCount } of splitHops(
-    { format, hopFrameCount },
-    { startHop: 0, hopCount: sourceHopCount },
-    256
-  )) {
-    const data = await readPcmFrames(fileStorage, file, {
-      startFrame: range.startFrame + startHop * hopFrameCount,
-      frameCount: hopCount * hopFrameCount,
-    })
-    const measured = await inferenceRuntime.runGraph(
-      `denoise_measure_${format.sampleFormat}`,
-      { samples: { data, dims: [hopCount, hopFrameCount, channelCount] } }
-    )
-    const powers = measured.hopPowers.data as Float32Array
-    let runStart = 0
-    for (let hop = 0; hop <= hopCount; hop++) {
-      if (hop < hopCount && powers[hop] > 0) {
-        sourceHops.push(startHop + hop)
-        hopPowers.push(powers[hop])
-        continue
-      }
-      samples.set(
-        data.subarray(runStart * hopSampleCount, hop * hopSampleCount),
-        (sourceHops.length - (hop - runStart)) * hopSampleCount
-      )
-      runStart = hop + 1
-    }
-    addInPlace(meanSums, measured.meanSums.data as Float32Array)
-    addInPlace(covariance, measured.covariance.data as Float32Array)
+  const hopSampleCount = hopFrameCount * format.channelCount
+  const sourceHops: number[] = []
+  let sampleCount = 0
+  for (let hop = 0; hop < hopPowers.length; hop++) {
+    if (hopPowers[hop] === 0) continue
+    const start = hop * hopSampleCount
+    const end = start + hopSampleCount
+    if (start > sampleCount) samples.copyWithin(sampleCount, start, end)
+    sampleCount += (end < samples.length ? end : samples.length) - start
+    sourceHops.push(hop)
   }
 
-  const endsInAudio = sourceHops[sourceHops.length - 1] === sourceHopCount - 1
-  const paddingFrameCount = endsInAudio
-    ? sourceHopCount * hopFrameCount - range.frameCount
-    : 0
-  const frameCount = sourceHops.length * hopFrameCount - paddingFrameCount
   return {
-    format,
-    hopFrameCount,
-    hopCount: sourceHops.length,
-    samples: samples.subarray(0, frameCount * channelCount),
+    ...createHops(format, samples.subarray(0, sampleCount), hopFrameCount),
+    dcOffsets: meanSums.map((sum) => (sum * hopSampleCount) / sampleCount),
     sourceHops,
-    hopPowers,
-    dcOffsets: Float32Array.from(
-      meanSums,
-      (sum) => (sum * hopFrameCount) / Math.max(frameCount, 1)
-    ),
+    windowPowers: getWindowPowers(hopPowers.filter((power) => power > 0)),
     covariance,
   }
-}
-
-export function addInPlace(
-  sums: Float32Array | Float64Array,
-  values: Float32Array
-): void {
-  values.forEach((value, index) => (sums[index] += value))
 }

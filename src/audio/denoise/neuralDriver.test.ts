@@ -2,10 +2,9 @@ import type { InferenceRuntime } from '@/services/inferenceRuntime'
 import {
   createNeuralRuntime,
   denoiseChannels,
-  getErrorDb,
-  joinSignals,
   readRandomWeight,
 } from '../../../test/support/denoising'
+import { getErrorDb, joinSignals } from '../../../test/support/signalMath'
 import { synthesizeSpeech } from '../../../test/support/signals'
 import {
   BAND_COUNT,

@@ -2,16 +2,19 @@ import type { InferenceRuntime } from '@/services/inferenceRuntime'
 import { getHopFrameCount } from '../framing'
 import { countOccupiedBands } from './bands'
 import type { MethodDriver } from './denoiseMethod'
-import { getDownmixWeights } from './downmix'
+import { getDownmixWeights, getLoudPower } from './downmix'
+import type { HopRange } from './excerpt'
 import { FILTER_SIZE, HISTORY_COUNT, LOOKAHEAD_COUNT } from './graphContract'
 import { createNeuralStages } from './neuralStages'
-import { runNetwork } from './runNetwork'
+import { runNetwork, type NetworkPlan } from './runNetwork'
+import { createScratchArray } from './scratchArray'
 
-const WARM_UP_STEP_COUNT = 50
+/** With this count, a full chunk's segments are a whole number of runs. */
+const WARM_UP_STEP_COUNT = 39
 /** The start of a recording warms up on other audio, which must include speech. */
 const FIRST_WARM_UP_STEP_COUNT = 200
 const MAX_SEGMENT_COUNT = 6
-const MIN_SEGMENT_STEP_COUNT = 500
+const SEGMENT_STEP_COUNT = 500
 /** The feature rows that precede the excerpt's first STFT frame. */
 const PREFIX_ROW_COUNT = FIRST_WARM_UP_STEP_COUNT + HISTORY_COUNT
 
@@ -29,6 +32,23 @@ function planFeatureRows(frameCount: number): Int32Array {
   })
 }
 
+/** Plans the steps for the STFT frames that cover the hops of `range`. */
+function planSegments({ startHop, hopCount }: HopRange): NetworkPlan {
+  const stepCount = hopCount + 1
+  return {
+    startRow: PREFIX_ROW_COUNT + startHop + LOOKAHEAD_COUNT,
+    stepCount,
+    segmentCount: Math.min(
+      MAX_SEGMENT_COUNT,
+      Math.ceil(stepCount / SEGMENT_STEP_COUNT)
+    ),
+    warmUpCount:
+      startHop < WARM_UP_STEP_COUNT
+        ? FIRST_WARM_UP_STEP_COUNT
+        : WARM_UP_STEP_COUNT,
+  }
+}
+
 /** Runs DeepFilterNet3 on a downmix, and applies its filters to every channel. */
 export function createNeuralDriver(
   runtime: InferenceRuntime,
@@ -36,37 +56,34 @@ export function createNeuralDriver(
 ): MethodDriver {
   const hopFrameCount = getHopFrameCount(sampleRate)
   const stages = createNeuralStages(runtime, hopFrameCount)
+  const getFilterScratch = createScratchArray(Float32Array)
 
   return {
     hopFrameCount,
     preparationShare: 0.85,
     async prepareFilter(excerpt, range, options) {
+      const loudPower = getLoudPower(excerpt)
       const analysis = await stages.analyzeFrames(
         excerpt,
-        getDownmixWeights(excerpt)
+        getDownmixWeights(excerpt, loudPower)
+      )
+      const relativePowers = new Float32Array(analysis.frameCount)
+      relativePowers.set(
+        excerpt.windowPowers.map((power) => power / loudPower),
+        1
       )
       const features = await stages.computeFeatures(analysis, {
         frameIndices: planFeatureRows(analysis.frameCount),
+        relativePowers,
         initialMeans: analysis.meanLevels,
         occupiedBandCount: countOccupiedBands(
           analysis.meanBandPowers,
           hopFrameCount + 1
         ),
       })
-      const stepCount = range.hopCount + 1
-      const plan = {
-        startRow: PREFIX_ROW_COUNT + range.startHop + LOOKAHEAD_COUNT,
-        stepCount,
-        segmentCount: Math.min(
-          MAX_SEGMENT_COUNT,
-          Math.ceil(stepCount / MIN_SEGMENT_STEP_COUNT)
-        ),
-        warmUpCount:
-          range.startHop < WARM_UP_STEP_COUNT
-            ? FIRST_WARM_UP_STEP_COUNT
-            : WARM_UP_STEP_COUNT,
-      }
-      const filters = await runNetwork(runtime, features, plan, options)
+      const plan = planSegments(range)
+      const filters = getFilterScratch(plan.stepCount * FILTER_SIZE)
+      await runNetwork(runtime, features, plan, options, filters)
       return (block) =>
         stages.applyFilters(
           excerpt,

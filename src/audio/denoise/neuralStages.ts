@@ -5,8 +5,8 @@ import {
   addInPlace,
   getHopInputs,
   splitHops,
-  type Excerpt,
   type HopRange,
+  type Hops,
 } from './excerpt'
 import {
   BAND_COUNT,
@@ -15,9 +15,10 @@ import {
   LOOKAHEAD_COUNT,
   LOW_BIN_COUNT,
 } from './graphContract'
+import { createScratchArray } from './scratchArray'
 import { createStftBasis } from './stftBasis'
 
-/** An excerpt's STFT frames. Frame `i` covers hops `i − 1` and `i`. */
+/** STFT frame `i` covers hops `i − 1` and `i`. */
 export interface FrameAnalysis {
   frameCount: number
   levels: Tensor
@@ -29,6 +30,8 @@ export interface FrameAnalysis {
 export interface FeatureOptions {
   /** The STFT frame of each feature row. */
   frameIndices: Int32Array
+  /** The power of each STFT frame as a fraction of the loud ones'. */
+  relativePowers: Float32Array
   initialMeans: Float32Array
   occupiedBandCount: number
 }
@@ -36,7 +39,7 @@ export interface FeatureOptions {
 /** The graph runs before and after the network. */
 export interface NeuralStages {
   analyzeFrames(
-    excerpt: Excerpt,
+    hops: Hops,
     downmixWeights: Float32Array
   ): Promise<FrameAnalysis>
   computeFeatures(
@@ -45,7 +48,7 @@ export interface NeuralStages {
   ): Promise<Float32Array>
   /** `filters` start at the STFT frame with the index `block.startHop`. */
   applyFilters(
-    excerpt: Excerpt,
+    hops: Hops,
     block: HopRange,
     filters: Float32Array
   ): Promise<PcmSamples>
@@ -58,21 +61,24 @@ export function createNeuralStages(
   const basis = createStftBasis(hopFrameCount)
   const bandMeans = createBandMeans(hopFrameCount + 1)
   const bandIndices = createBandIndices(hopFrameCount + 1)
+  const getLevelScratch = createScratchArray(Float32Array)
+  const getLowBinScratch = createScratchArray(Float32Array)
+  const getFilterScratch = createScratchArray(Float32Array)
 
   return {
-    async analyzeFrames(excerpt, downmixWeights) {
-      const frameCount = excerpt.hopCount + 1
-      const levels = new Float32Array(frameCount * LEVEL_COUNT)
-      const lowBins = new Float32Array(frameCount * 2 * LOW_BIN_COUNT)
+    async analyzeFrames(hops, downmixWeights) {
+      const frameCount = hops.hopCount + 1
+      const levels = getLevelScratch(frameCount * LEVEL_COUNT)
+      const lowBins = getLowBinScratch(frameCount * 2 * LOW_BIN_COUNT)
       const levelSums = new Float32Array(LEVEL_COUNT)
       const bandPowerSums = new Float32Array(BAND_COUNT)
-      const blocks = splitHops(excerpt, { startHop: 0, hopCount: frameCount })
+      const blocks = splitHops(hops, { startHop: 0, hopCount: frameCount })
       for (const { startHop, hopCount } of blocks) {
         const range = { startHop: startHop - 1, hopCount: hopCount + 1 }
         const outputs = await runtime.runGraph(
-          `neural_analysis_${excerpt.format.sampleFormat}`,
+          `neural_analysis_${hops.format.sampleFormat}`,
           {
-            ...getHopInputs(excerpt, [range]),
+            ...getHopInputs(hops, [range]),
             ...basis.analysis,
             bandMeans,
             downmixWeights: {
@@ -99,34 +105,38 @@ export function createNeuralStages(
     },
 
     async computeFeatures({ levels, lowBins }, options) {
-      const { frameIndices, initialMeans, occupiedBandCount } = options
+      const { frameIndices, relativePowers, initialMeans, occupiedBandCount } =
+        options
       const { features } = await runtime.runGraph('neural_features', {
         levels,
         lowBins,
         frameIndices: { data: frameIndices, dims: [frameIndices.length] },
+        relativePowers: {
+          data: relativePowers,
+          dims: [1, 1, relativePowers.length],
+        },
         initialMeans: { data: initialMeans, dims: [LEVEL_COUNT] },
         bandFill: createBandFill(occupiedBandCount),
       })
       return features.data as Float32Array
     },
 
-    async applyFilters(excerpt, { startHop, hopCount }, filters) {
+    async applyFilters(hops, { startHop, hopCount }, filters) {
       const marginHopCount = 1 + LOOKAHEAD_COUNT
       const range = {
         startHop: startHop - marginHopCount,
         hopCount: hopCount + 2 * marginHopCount,
       }
+      const data = getFilterScratch((hopCount + 1) * FILTER_SIZE)
+      data.set(filters.subarray(0, data.length))
       const { denoised } = await runtime.runGraph(
-        `neural_filter_${excerpt.format.sampleFormat}`,
+        `neural_filter_${hops.format.sampleFormat}`,
         {
-          ...getHopInputs(excerpt, [range]),
+          ...getHopInputs(hops, [range]),
           ...basis.analysis,
           ...basis.synthesis,
           bandIndices,
-          filters: {
-            data: filters.slice(0, (hopCount + 1) * FILTER_SIZE),
-            dims: [hopCount + 1, FILTER_SIZE],
-          },
+          filters: { data, dims: [hopCount + 1, FILTER_SIZE] },
         }
       )
       return denoised.data as PcmSamples

@@ -1,9 +1,9 @@
 import {
   createNeuralRuntime,
-  getErrorDb,
   readRandomWeight,
   TASK_OPTIONS,
 } from '../../../test/support/denoising'
+import { getErrorDb } from '../../../test/support/signalMath'
 import { createRandom } from '../../../test/support/signals'
 import {
   FEATURE_COUNT,

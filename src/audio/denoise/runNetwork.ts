@@ -23,46 +23,44 @@ export interface NetworkPlan {
   warmUpCount: number
 }
 
-function createZeros(dims: number[]): Tensor {
+function createZeros(dims: number[]): Tensor & { data: Float32Array } {
   const size = dims.reduce((product, length) => product * length)
   return { data: new Float32Array(size), dims }
 }
 
-/** Returns the filters of the planned steps, `[step, FILTER_SIZE]`. */
+/** Returns up to `rowCount` rows of a row-major matrix. */
+function getRows(
+  matrix: Float32Array,
+  rowSize: number,
+  startRow: number,
+  rowCount: number
+): Float32Array {
+  return matrix.subarray(startRow * rowSize, (startRow + rowCount) * rowSize)
+}
+
+/** Returns the filters of the planned steps, `[step, FILTER_SIZE]`, in `filters` if given. */
 export async function runNetwork(
   runtime: InferenceRuntime,
   features: Float32Array,
   { startRow, stepCount, segmentCount, warmUpCount }: NetworkPlan,
-  { signal, onProgress }: TaskOptions
+  { signal, onProgress }: TaskOptions,
+  filters: Float32Array = new Float32Array(stepCount * FILTER_SIZE)
 ): Promise<Float32Array> {
-  const segmentStepCount = Math.ceil(stepCount / segmentCount)
-  const totalStepCount = warmUpCount + segmentStepCount
-  const blockCount = Math.ceil(
-    (segmentCount * totalStepCount) / BATCH_STEP_COUNT
-  )
-  const blockStepCount =
-    STEP_MULTIPLE * Math.ceil(totalStepCount / blockCount / STEP_MULTIPLE)
-  const rowCount = HISTORY_COUNT + blockStepCount
-  const filters = new Float32Array(
-    segmentCount * segmentStepCount * FILTER_SIZE
-  )
-  let pathwayState = createZeros([segmentCount, ...PATHWAY_STATE_SHAPE])
-  let gruState = createZeros([GRU_LAYER_COUNT, segmentCount, GRU_SIZE])
+  const segmentSize = Math.ceil(stepCount / segmentCount)
+  const blockSize =
+    STEP_MULTIPLE * Math.ceil(BATCH_STEP_COUNT / segmentCount / STEP_MULTIPLE)
+  const rowCount = HISTORY_COUNT + blockSize
+  const batch = createZeros([segmentCount, rowCount, FEATURE_COUNT])
+  let gruState: Tensor = createZeros([GRU_LAYER_COUNT, segmentCount, GRU_SIZE])
+  let pathwayState: Tensor = createZeros([segmentCount, ...PATHWAY_STATE_SHAPE])
 
-  for (
-    let step = -warmUpCount;
-    step < segmentStepCount;
-    step += blockStepCount
-  ) {
+  // Steps count from each segment's start, so those of the warm-up are negative.
+  for (let step = -warmUpCount; step < segmentSize; step += blockSize) {
     throwIfCancelled(signal)
-    const batch = createZeros([segmentCount, rowCount, FEATURE_COUNT])
     for (let segment = 0; segment < segmentCount; segment++) {
-      const row = startRow + segment * segmentStepCount + step - HISTORY_COUNT
-      ;(batch.data as Float32Array).set(
-        features.subarray(
-          row * FEATURE_COUNT,
-          (row + rowCount) * FEATURE_COUNT
-        ),
+      const row = startRow + segment * segmentSize + step - HISTORY_COUNT
+      batch.data.set(
+        getRows(features, FEATURE_COUNT, row, rowCount),
         segment * rowCount * FEATURE_COUNT
       )
     }
@@ -75,22 +73,23 @@ export async function runNetwork(
     pathwayState = outputs.nextPathwayState
 
     const firstStep = Math.max(step, 0)
-    const endStep = Math.min(step + blockStepCount, segmentStepCount)
-    for (
-      let segment = 0;
-      segment < segmentCount && firstStep < endStep;
-      segment++
-    ) {
-      const offset = segment * blockStepCount - step
+    const endStep = Math.min(step + blockSize, segmentSize)
+    for (let segment = 0; segment < segmentCount; segment++) {
+      const targetRow = segment * segmentSize + firstStep
+      const keptCount = Math.min(endStep - firstStep, stepCount - targetRow)
+      if (keptCount <= 0) continue
+      const sourceRow = segment * blockSize + firstStep - step
       filters.set(
-        (outputs.filters.data as Float32Array).subarray(
-          (offset + firstStep) * FILTER_SIZE,
-          (offset + endStep) * FILTER_SIZE
+        getRows(
+          outputs.filters.data as Float32Array,
+          FILTER_SIZE,
+          sourceRow,
+          keptCount
         ),
-        (segment * segmentStepCount + firstStep) * FILTER_SIZE
+        targetRow * FILTER_SIZE
       )
     }
-    onProgress((warmUpCount + endStep) / totalStepCount)
+    onProgress((warmUpCount + endStep) / (warmUpCount + segmentSize))
   }
-  return filters.subarray(0, stepCount * FILTER_SIZE)
+  return filters
 }

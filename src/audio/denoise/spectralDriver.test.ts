@@ -1,15 +1,15 @@
 import { createTestAudioServices } from '../../../test/support/audioServices'
 import type { StoreOptions } from '../../../test/support/decodedAudio'
+import { denoiseChannels } from '../../../test/support/denoising'
 import {
   addSignals,
-  denoiseChannels,
   getErrorDb,
   getLevelDb,
   getSiSdrDb,
   joinSignals,
   scaleByDb,
   synthesizePinkNoise,
-} from '../../../test/support/denoising'
+} from '../../../test/support/signalMath'
 import { synthesizeSpeech } from '../../../test/support/signals'
 
 const SAMPLE_RATE = 8000

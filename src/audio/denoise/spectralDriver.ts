@@ -10,15 +10,13 @@ const QUIET_FRAME_FRACTION = 0.2
 const MAX_QUIET_FRAME_COUNT = 160
 
 /** Returns an even sample of the quietest STFT frames, each as its two hops. */
-function findQuietFrames({ hopPowers }: Excerpt): HopRange[] {
-  const framePowers = Float32Array.from(
-    hopPowers,
-    (power, hop) => power + (hopPowers[hop + 1] ?? Infinity)
-  )
-  const quietCount = Math.floor(framePowers.length * QUIET_FRAME_FRACTION)
-  const maxPower = framePowers.slice().sort()[quietCount]
+function findQuietFrames({ windowPowers }: Excerpt): HopRange[] {
+  const quietCount = Math.floor(windowPowers.length * QUIET_FRAME_FRACTION)
+  const maxPower = windowPowers.slice().sort()[quietCount]
   const quietHops: number[] = []
-  framePowers.forEach((power, hop) => power <= maxPower && quietHops.push(hop))
+  for (let hop = 0; hop < windowPowers.length; hop++) {
+    if (windowPowers[hop] <= maxPower) quietHops.push(hop)
+  }
   const stride = Math.ceil(quietHops.length / MAX_QUIET_FRAME_COUNT)
   return quietHops
     .filter((_, index) => index % stride === 0)

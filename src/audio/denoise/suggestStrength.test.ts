@@ -1,6 +1,6 @@
 import { createTestAudioServices } from '../../../test/support/audioServices'
 import { storeCleanedAudio } from '../../../test/support/decodedAudio'
-import { scaleByDb } from '../../../test/support/denoising'
+import { scaleByDb } from '../../../test/support/signalMath'
 import { synthesizeSpeech } from '../../../test/support/signals'
 import { suggestStrength } from './suggestStrength'
 
