@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
-import { encodeWav } from '../test/support/signals'
 import {
+  addWavFile,
   capturePlayedSamples,
   getPositionSec,
   moveOverWaveform,
@@ -29,12 +29,6 @@ function findExcerpt(samples: number[], excerpt: number[]) {
   )
 }
 
-async function pickFile(page: Page, file) {
-  const fileChooser = page.waitForEvent('filechooser')
-  await page.getByRole('button', { name: 'Import' }).first().click()
-  await (await fileChooser).setFiles(file)
-}
-
 function waitForPosition(page: Page, positionSec: number) {
   return page.waitForFunction(
     (seconds) =>
@@ -58,7 +52,9 @@ test('an imported M4A is cleaned, and switches to Removed at 1:20', async ({
 }) => {
   await recordPlayedSamples(page)
   await openApp(page)
-  await pickFile(page, getSamplePath('interview'))
+  const fileChooser = page.waitForEvent('filechooser')
+  await page.getByRole('button', { name: 'Import' }).first().click()
+  await (await fileChooser).setFiles(getSamplePath('interview'))
   await page.getByRole('button', { name: 'Clean', exact: true }).click()
   await expect(page.getByRole('radio', { name: 'Cleaned' })).toBeChecked({
     timeout: 150_000,
@@ -93,13 +89,7 @@ for (const speedLabel of ['0.75×', '2×']) {
     )
     await recordPlayedSamples(page)
     await openApp(page)
-    await pickFile(page, {
-      name: 'Tone.wav',
-      mimeType: 'audio/wav',
-      buffer: encodeWav([tone], SAMPLE_RATE),
-    })
-    await expect(page.getByText('Background noise')).toBeVisible()
-    await openApp(page)
+    await addWavFile(page, 'Tone', tone, SAMPLE_RATE)
     await openRecording(page, 'Tone')
 
     await page.getByRole('button', { name: 'Play', exact: true }).click()

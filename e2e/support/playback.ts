@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import { join } from 'node:path'
+import { encodeWav } from '../../test/support/signals'
 import { expect } from './preview'
 
 declare global {
@@ -89,6 +90,29 @@ export function seekTo(page: Page, positionSec: number) {
     (seconds) => window.preview.stores.player.seekTo(seconds),
     positionSec
   )
+}
+
+/** Imports mono `samples` through the picker, and returns to the library. */
+export async function addWavFile(
+  page: Page,
+  title: string,
+  samples: Float32Array,
+  sampleRate: number
+) {
+  const fileChooser = page.waitForEvent('filechooser')
+  await page.getByRole('button', { name: 'Import' }).first().click()
+  await (
+    await fileChooser
+  ).setFiles({
+    name: `${title}.wav`,
+    mimeType: 'audio/wav',
+    buffer: encodeWav([samples], sampleRate),
+  })
+  await expect(
+    page.getByText('Background noise', { exact: true })
+  ).toBeVisible()
+  await page.getByRole('button', { name: 'Close' }).last().click()
+  await expect(page.getByRole('dialog')).toBeHidden()
 }
 
 export async function openRecording(page: Page, title: string) {

@@ -26,7 +26,7 @@ export async function openRecordingScreen({
   return { app, services, recordingId, ...navigation }
 }
 
-export async function pressControl(role: string, name: string | RegExp) {
-  const control = await screen.findByRole(role, { name })
-  await act(async () => fireEvent.press(control))
+export async function pressRadio(name: string | RegExp) {
+  const radio = await screen.findByRole('radio', { name })
+  await act(async () => fireEvent.press(radio))
 }

@@ -2,12 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { getRecording } from '../../../test/support/app'
 import {
   openRecordingScreen,
-  pressControl,
+  pressRadio,
 } from '../../../test/support/recordingScreen'
+import { failWrites, pressButton } from '../../../test/support/screens'
 
 async function openSheet() {
   const context = await openRecordingScreen({ isCleaned: true })
-  await pressControl('button', 'Adjust cleanup')
+  await pressButton('Adjust cleanup')
   return context
 }
 
@@ -25,7 +26,7 @@ async function openSheetOnNeuralResult() {
 test('choosing a strength stores it without another cleaning', async () => {
   const { app, recordingId } = await openSheet()
 
-  await pressControl('radio', 'Max')
+  await pressRadio('Max')
 
   expect(getRecording(app, recordingId)).toMatchObject({
     cleanup: { strength: 'max' },
@@ -37,16 +38,16 @@ test('choosing a strength while on Original switches to Cleaned', async () => {
   const { app } = await openSheet()
   await act(async () => app.player.selectVersion('original'))
 
-  await pressControl('radio', 'Max')
+  await pressRadio('Max')
 
   expect(app.player.store.getState().audioVersion).toBe('cleaned')
 })
 
 test('a strength that cannot be stored is reported', async () => {
   const { services } = await openSheet()
-  services.keyValueStorage.setItem = () => Promise.reject(new Error('full'))
+  failWrites(services)
 
-  await pressControl('radio', 'Max')
+  await pressRadio('Max')
 
   expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen()
 })
@@ -61,7 +62,7 @@ test('a build without the neural model says so', async () => {
 test('choosing another method starts nothing by itself', async () => {
   const { app, recordingId } = await openSheetOnNeuralResult()
 
-  await pressControl('radio', /^Steady noise only/)
+  await pressRadio(/^Steady noise only/)
 
   expect(getRecording(app, recordingId).cleaningRequest).toBeNull()
 })
@@ -69,8 +70,8 @@ test('choosing another method starts nothing by itself', async () => {
 test('Clean again replaces the result and closes the sheet', async () => {
   const { app, recordingId, getRouteName } = await openSheetOnNeuralResult()
 
-  await pressControl('radio', /^Steady noise only/)
-  await pressControl('button', 'Clean again')
+  await pressRadio(/^Steady noise only/)
+  await pressButton('Clean again')
 
   await waitFor(() =>
     expect(getRecording(app, recordingId).cleanup.method).toBe('spectral')

@@ -43,7 +43,6 @@ export function PlayerControls({
 
 const styles = StyleSheet.create({
   controls: {
-    paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
     paddingHorizontal: spacing.gutter,
     gap: spacing.md,

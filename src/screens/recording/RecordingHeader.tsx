@@ -5,6 +5,7 @@ import { MenuButton } from '@/components/MenuButton'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import type { Recording } from '@/features/recordings/recording'
 import { joinDetails, useFormatters } from '@/i18n'
+import { useLayoutClass } from '@/theme'
 
 interface RecordingHeaderProps {
   recording: Recording
@@ -17,6 +18,7 @@ export function RecordingHeader({
 }: RecordingHeaderProps): ReactElement {
   const { t } = useTranslation(['recording', 'common'])
   const navigation = useNavigation()
+  const { hasLargeText } = useLayoutClass()
   const { formatTitle, formatDate, formatSampleRate, formatChannels } =
     useFormatters()
   const { id: recordingId, title, importedAt, sampleRate, channels } = recording
@@ -25,7 +27,7 @@ export function RecordingHeader({
     <ScreenHeader
       title={formatTitle(title)}
       subtitle={joinDetails(
-        formatDate(importedAt),
+        !hasLargeText && formatDate(importedAt),
         sampleRate > 0 && formatSampleRate(sampleRate),
         channels > 0 && formatChannels(channels)
       )}

@@ -7,9 +7,10 @@ import {
 import { createTestServices } from '../../../test/support/app'
 import {
   openRecordingScreen,
-  pressControl,
+  pressRadio,
 } from '../../../test/support/recordingScreen'
 import { TABLET_WINDOW } from '../../../test/support/renderApp'
+import { chooseMenuItem, pressButton } from '../../../test/support/screens'
 
 const REMOVED_HINT = 'If you can follow speech here, the cleanup took too much.'
 
@@ -31,7 +32,7 @@ test('Removed shows its hint, and switching plays a haptic', async () => {
   const { services } = await openRecordingScreen({ isCleaned: true })
   expect(screen.queryByText(REMOVED_HINT)).toBeNull()
 
-  await pressControl('radio', 'Removed')
+  await pressRadio('Removed')
 
   expect(screen.getByText(REMOVED_HINT)).toBeOnTheScreen()
   expect(services.haptics.events.at(-1)).toBe('selection')
@@ -50,7 +51,7 @@ test('the noise label shows the floor before and after cleaning', async () => {
 test('Play starts the output and becomes Pause', async () => {
   const { services } = await openRecordingScreen()
 
-  await pressControl('button', 'Play')
+  await pressButton('Play')
 
   await waitFor(() => expect(services.audioOutput.queuedBlocks).not.toEqual([]))
   expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen()
@@ -59,9 +60,9 @@ test('Play starts the output and becomes Pause', async () => {
 test('skipping updates the elapsed and remaining times', async () => {
   await openRecordingScreen({ durationSec: 40 })
 
-  await pressControl('button', 'Forward 15 seconds')
-  await pressControl('button', 'Forward 15 seconds')
-  await pressControl('button', 'Back 15 seconds')
+  await pressButton('Forward 15 seconds')
+  await pressButton('Forward 15 seconds')
+  await pressButton('Back 15 seconds')
 
   const options = { includeHiddenElements: true }
   expect(screen.getByText('0:15', options)).toBeOnTheScreen()
@@ -102,8 +103,8 @@ test('a screen reader adjusts the position by a twentieth', async () => {
 test('the speed menu sets the speed', async () => {
   const { app } = await openRecordingScreen()
 
-  await pressControl('button', 'Playback speed, 1×')
-  await pressControl('menuitem', '1.5×')
+  await pressButton('Playback speed, 1×')
+  await chooseMenuItem('1.5×')
 
   await waitFor(() => expect(app.player.store.getState().speed).toBe(1.5))
 })
@@ -114,8 +115,8 @@ test.each([
 ])('the menu item %s opens %s', async (label, routeName) => {
   const { getRouteName } = await openRecordingScreen()
 
-  await pressControl('button', 'More actions')
-  await pressControl('menuitem', label)
+  await pressButton('More actions')
+  await chooseMenuItem(label)
 
   await waitFor(() => expect(getRouteName()).toBe(routeName))
 })
@@ -127,7 +128,7 @@ test.each([
   ['two panes', TABLET_WINDOW],
 ])('playback continues on changing to %s', async (_, windowSize) => {
   const { resizeWindow } = await openRecordingScreen()
-  await pressControl('button', 'Play')
+  await pressButton('Play')
 
   await resizeWindow(windowSize)
 
@@ -136,9 +137,9 @@ test.each([
 
 test('leaving the screen stops playback', async () => {
   const { services } = await openRecordingScreen()
-  await pressControl('button', 'Play')
+  await pressButton('Play')
 
-  await pressControl('button', 'Back')
+  await pressButton('Back')
 
   await waitFor(() => expect(services.audioOutput.format).toBeNull())
 })

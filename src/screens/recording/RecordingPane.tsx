@@ -30,7 +30,7 @@ export function RecordingPane({
   const { t } = useTranslation('recording')
   const navigation = useNavigation()
   const recording = useRecording(recordingId)
-  const { placement, waveformHeight } = usePlayerLayout()
+  const { placement, waveformHeight, hasNarrowBar } = usePlayerLayout()
   const [barHeight, setBarHeight] = useState(0)
   const [isSearching, setIsSearching] = useState(false)
   usePlaybackSession(recordingId)
@@ -50,7 +50,7 @@ export function RecordingPane({
   return (
     <Screen>
       <RecordingHeader recording={recording} onBack={onBack} />
-      <View style={[styles.fill, isBeside && styles.row]}>
+      <View style={[styles.body, isBeside && styles.row]}>
         {placement === 'above' && playerControls}
         {isBeside && (
           <ScrollView
@@ -77,7 +77,8 @@ export function RecordingPane({
             <FloatingBar onHeightChange={setBarHeight}>
               <TranscriptButtons recordingId={recordingId} />
               <Button
-                label={t('exportAudio')}
+                label={t(hasNarrowBar ? 'exportShort' : 'exportAudio')}
+                accessibilityLabel={t('exportAudio')}
                 icon="share"
                 isDisabled={!canExport}
                 onPress={() =>
@@ -95,6 +96,7 @@ export function RecordingPane({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  body: { flex: 1, paddingTop: spacing.xs },
   row: { flexDirection: 'row' },
   playerColumn: { paddingBottom: spacing.lg },
   exportButton: { flex: 1, paddingHorizontal: spacing.sm },

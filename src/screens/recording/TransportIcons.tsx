@@ -57,5 +57,5 @@ export function SkipIcon({
 
 const styles = StyleSheet.create({
   skipIcon: { alignItems: 'center', justifyContent: 'center' },
-  skipLabel: { position: 'absolute', top: 9, fontSize: 10.5 },
+  skipLabel: { position: 'absolute', paddingTop: 1, fontSize: 11 },
 })

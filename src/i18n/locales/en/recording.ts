@@ -2,6 +2,7 @@ export const recording = {
   moreActions: 'More actions',
   versionSwitch: 'Version',
   exportAudio: 'Export audio',
+  exportShort: 'Export',
   position: {
     label: 'Playback position',
     value: '{{position}} of {{duration}}',

@@ -5,6 +5,7 @@ export const recording: Translation<typeof english> = {
   moreActions: 'Plus d’actions',
   versionSwitch: 'Version',
   exportAudio: 'Exporter l’audio',
+  exportShort: 'Exporter',
   position: {
     label: 'Position de lecture',
     value: '{{position}} sur {{duration}}',
@@ -71,20 +72,20 @@ export const recording: Translation<typeof english> = {
   removedHint:
     'Si vous comprenez des paroles ici, le nettoyage en a trop retiré.',
   strengthLowered:
-    'L’intensité est réglée sur {{strength}} pour préserver une voix lointaine. Plus forte, elle en retirerait une partie.',
+    'Le niveau est réglé sur {{strength}} pour préserver une voix lointaine. Plus fort, il en retirerait une partie.',
   strength: {
-    light: 'Légère',
-    medium: 'Modérée',
-    strong: 'Forte',
+    light: 'Léger',
+    medium: 'Moyen',
+    strong: 'Fort',
     max: 'Max',
   },
   adjust: {
     title: 'Ajuster le nettoyage',
     freeNote: 'N’utilise aucun autre enregistrement gratuit',
-    strength: 'Intensité',
+    strength: 'Niveau',
     strengthNote: 'Vous entendez le changement aussitôt.',
     suggestedNote:
-      '{{strength}} est conseillée ici, pour préserver une voix lointaine.',
+      'Le niveau {{strength}} est conseillé ici, pour préserver une voix lointaine.',
     method: 'Que retirer',
     neural: {
       title: 'Tout sauf la voix',

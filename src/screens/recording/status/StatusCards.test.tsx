@@ -7,10 +7,8 @@ import {
   setFreeUsed,
 } from '../../../../test/support/app'
 import { startPausedCleaning } from '../../../../test/support/cleaning'
-import {
-  openRecordingScreen,
-  pressControl,
-} from '../../../../test/support/recordingScreen'
+import { openRecordingScreen } from '../../../../test/support/recordingScreen'
+import { pressButton } from '../../../../test/support/screens'
 
 async function openPausedCleaning() {
   const context = await openRecordingScreen()
@@ -26,7 +24,7 @@ function changeRecording({ app, recordingId }, getChanges) {
 test('Clean ends with Cleaned selected, and says so to screen readers', async () => {
   await openRecordingScreen()
 
-  await pressControl('button', 'Clean')
+  await pressButton('Clean')
 
   await screen.findByRole('radio', { name: 'Cleaned', checked: true })
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
@@ -38,7 +36,7 @@ test('Clean at the free limit opens the Paywall', async () => {
   const { app, getRouteName } = await openRecordingScreen()
   await act(() => setFreeUsed(app, 10))
 
-  await pressControl('button', 'Clean')
+  await pressButton('Clean')
 
   await waitFor(() => expect(getRouteName()).toBe('Paywall'))
 })
@@ -47,7 +45,7 @@ test('Clean without enough storage names the shortfall', async () => {
   const { services } = await openRecordingScreen()
   services.fileStorage.getFreeBytes = async () => 20_000_000
 
-  await pressControl('button', 'Clean')
+  await pressButton('Clean')
 
   expect(
     await screen.findByText(/Not enough storage to clean.*Free up 80\sMB/)
@@ -78,7 +76,7 @@ test('a cleaning behind another job shows as waiting', async () => {
     startPausedCleaning(app, services, await importSpeech(app))
   )
 
-  await pressControl('button', 'Clean')
+  await pressButton('Clean')
 
   expect(await screen.findByText('Waiting to clean')).toBeOnTheScreen()
 })
@@ -99,24 +97,25 @@ test('a cleaning shows its elapsed and remaining time', async () => {
 test('confirming Cancel returns to ready to clean', async () => {
   await openPausedCleaning()
 
-  await pressControl('button', 'Cancel cleaning')
-  await pressControl('button', 'Stop')
+  await pressButton('Cancel cleaning')
+  await pressButton('Stop')
 
   expect(await screen.findByText('Ready to clean')).toBeOnTheScreen()
 })
 
 test('declining Cancel keeps the cleaning', async () => {
-  const { app, recordingId } = await openPausedCleaning()
+  const { app, recordingId, getRouteName } = await openPausedCleaning()
 
-  await pressControl('button', 'Cancel cleaning')
-  await pressControl('button', 'Keep cleaning')
+  await pressButton('Cancel cleaning')
+  await pressButton('Keep cleaning')
 
+  await waitFor(() => expect(getRouteName()).toBe('Recording'))
   expect(getRecording(app, recordingId).status).toBe('cleaning')
 })
 
 test('the Cancel dialog closes when the cleaning completes', async () => {
   const { services, getRouteName } = await openPausedCleaning()
-  await pressControl('button', 'Cancel cleaning')
+  await pressButton('Cancel cleaning')
 
   await act(async () => services.appLifecycle.setInForeground(true))
 
@@ -128,10 +127,10 @@ test('Retry repeats a cleaning that failed', async () => {
   jest
     .spyOn(services.fileStorage, 'writeBytes')
     .mockRejectedValueOnce(new Error('write failed'))
-  await pressControl('button', 'Clean')
+  await pressButton('Clean')
   await screen.findByText('Couldn’t clean this recording')
 
-  await pressControl('button', 'Retry')
+  await pressButton('Retry')
 
   expect(
     await screen.findByRole('radio', { name: 'Cleaned', checked: true })
@@ -145,9 +144,11 @@ test('the failure of a second cleaning can be dismissed', async () => {
   }))
   expect(screen.getByText(/still have the previous result/)).toBeOnTheScreen()
 
-  await pressControl('button', 'Dismiss')
+  await pressButton('Dismiss')
 
-  expect(screen.queryByText('Couldn’t clean it again')).toBeNull()
+  await waitFor(() =>
+    expect(screen.queryByText('Couldn’t clean it again')).toBeNull()
+  )
 })
 
 test('a lowered strength is explained', async () => {
@@ -178,9 +179,9 @@ test('Retry restores missing audio and plays it', async () => {
   await fileStorage.deletePath(
     getPcmUris(fileStorage, recordingId, 'original').uri
   )
-  await pressControl('button', 'Play')
+  await pressButton('Play')
 
-  await pressControl('button', 'Retry')
+  await pressButton('Retry')
 
   await waitFor(() => expect(audioOutput.queuedBlocks).not.toEqual([]))
 })

@@ -86,7 +86,6 @@ export function StatusCards({
       const strength = t(`strength.${cleanup.strength}`)
       return (
         <Notice
-          tone="accent"
           message={t('strengthLowered', { strength })}
           action={adjustAction}
         />
