@@ -6,11 +6,19 @@ import { GRU_SIZE } from '@/audio/denoise/graphContract'
 import { GraphBuilder, type Value } from '../onnx/graphBuilder'
 import type { Network } from './layers'
 
+const MAX_QUANTIZED_WEIGHT = 127
+
 /**
- * Weights use 7 bits: AVX2 adds two uint8 × int8 products in an int16, which
- * saturates unless 2 × 255 × weight stays below 32,768.
+ * Returns the step size for the weights of one output. AVX2 adds each two
+ * adjacent uint8 × int8 products in a saturating int16, so the sum of such a
+ * pair of weights must fit the int8 range too.
  */
-const MAX_QUANTIZED_WEIGHT = 64
+export function getQuantizationScale(weights: Float32Array): number {
+  const magnitudes = weights.map((weight, index) =>
+    Math.max(Math.abs(weight), Math.abs(weight + weights[index ^ 1]))
+  )
+  return Math.max(...magnitudes) / MAX_QUANTIZED_WEIGHT
+}
 
 /** Returns `input × weightsᵀ + bias`. `weights` has one row per output. */
 function addLinear(
@@ -33,7 +41,7 @@ function addLinear(
   const quantized = new Int8Array(weights.length)
   for (let output = 0; output < outputCount; output++) {
     const row = weights.subarray(output * GRU_SIZE, (output + 1) * GRU_SIZE)
-    scales[output] = Math.max(...row.map(Math.abs)) / MAX_QUANTIZED_WEIGHT
+    scales[output] = getQuantizationScale(row)
     row.forEach((weight, index) => {
       quantized[index * outputCount + output] = Math.round(
         weight / scales[output]
