@@ -100,12 +100,9 @@ export function SegmentCell({
 }
 
 const useStyles = createStyles((theme) => {
-  // Underlined, so that a difference does not depend on color alone.
-  const mark = {
-    fontFamily: fonts.semiBold,
-    borderRadius: spacing.xs,
-    textDecorationLine: 'underline',
-  } as const
+  // A mark is underlined or inverted, so that it does not depend on color alone.
+  const mark = { fontFamily: fonts.semiBold, borderRadius: spacing.xs }
+  const underlinedMark = { ...mark, textDecorationLine: 'underline' } as const
   return {
     cell: {
       flexGrow: 1,
@@ -122,7 +119,7 @@ const useStyles = createStyles((theme) => {
     time: { flexShrink: 0, lineHeight: 24 },
     text: { flexShrink: 1 },
     difference: {
-      ...mark,
+      ...underlinedMark,
       color: theme.accent.onTonal,
       backgroundColor: theme.accent.tonal,
     },
@@ -132,7 +129,7 @@ const useStyles = createStyles((theme) => {
       backgroundColor: theme.accent.solid,
     },
     match: {
-      ...mark,
+      ...underlinedMark,
       color: theme.text.title,
       backgroundColor: theme.status.warning.border,
     },

@@ -176,7 +176,10 @@ export function TranscriptList({
         }
         ListFooterComponent={
           <View
-            style={{ paddingBottom: coveredHeight + FOLLOW_BUTTON_CLEARANCE }}
+            style={{
+              paddingBottom:
+                coveredHeight + (rows.length > 0 ? FOLLOW_BUTTON_CLEARANCE : 0),
+            }}
           >
             {footer}
           </View>

@@ -9,8 +9,8 @@ import {
 /** Scroll events this soon after a programmatic scroll are caused by it. */
 const SETTLE_DURATION_MS = 700
 
-/** A revealed row has this share of the visible height above it, as context. */
-const REVEAL_POSITION = 0.2
+/** The previous row stays in view, as context, if it takes at most this share. */
+const MAX_CONTEXT_SHARE = 0.35
 
 /** The parts of the list that the toolbar and the floating bar cover. */
 export interface ListInsets {
@@ -100,7 +100,11 @@ export function useListScroll(
 
     revealRow(index, { isAnimated }) {
       if (!rows[index] || isRowVisible(index)) return
-      const offset = Math.max(0, REVEAL_POSITION * getVisibleHeight())
+      const contextHeight = index > 0 ? (measureRow(index - 1)?.height ?? 0) : 0
+      const offset =
+        contextHeight <= MAX_CONTEXT_SHARE * getVisibleHeight()
+          ? contextHeight
+          : 0
       setReadingPosition(index, offset)
       scrollToRow(index, offset, isAnimated && !isMotionReduced)
     },
