@@ -1,5 +1,8 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node'
-import { createGraphRunner } from '@/services/createGraphRunner'
+import {
+  createGraphRunner,
+  SESSION_OPTIONS,
+} from '@/services/createGraphRunner'
 import type { InferenceRuntime } from '@/services/inferenceRuntime'
 
 export interface NodeInferenceOptions {
@@ -19,6 +22,7 @@ export function createNodeInferenceRuntime({
       Tensor,
       createSession: (graphName) =>
         InferenceSession.create(readGraph(graphName), {
+          ...SESSION_OPTIONS,
           intraOpNumThreads: threadCount,
         }),
     }),

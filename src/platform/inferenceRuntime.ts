@@ -5,17 +5,14 @@ import {
 } from '@dr.pogodin/react-native-fs'
 import { InferenceSession, Tensor } from 'onnxruntime-react-native'
 import { Platform } from 'react-native'
-import { createGraphRunner } from '@/services/createGraphRunner'
+import {
+  createGraphRunner,
+  SESSION_OPTIONS,
+} from '@/services/createGraphRunner'
 import type { InferenceRuntime } from '@/services/inferenceRuntime'
 
-const SESSION_OPTIONS: InferenceSession.SessionOptions = {
-  // Most phones have two fast cores. A slow third one would delay each operator.
-  intraOpNumThreads: 2,
-  // Each session would keep an arena of its peak size until the app exits.
-  enableCpuMemArena: false,
-  // A pattern is cached per input shape, and shapes vary with the recording.
-  enableMemPattern: false,
-}
+/** Most phones have two fast cores. A slow third one would delay each operator. */
+const THREAD_COUNT = 2
 
 /** Graphs load by path, because loading from bytes drops the session options. */
 async function getGraphPath(graphName: string): Promise<string> {
@@ -36,7 +33,10 @@ export function createInferenceRuntime(): InferenceRuntime {
     runGraph: createGraphRunner({
       Tensor,
       createSession: async (graphName) =>
-        InferenceSession.create(await getGraphPath(graphName), SESSION_OPTIONS),
+        InferenceSession.create(await getGraphPath(graphName), {
+          ...SESSION_OPTIONS,
+          intraOpNumThreads: THREAD_COUNT,
+        }),
     }),
   }
 }

@@ -5,6 +5,14 @@ import type {
 } from 'onnxruntime-common'
 import type { InferenceRuntime, TensorData } from './inferenceRuntime'
 
+/** For the phone and for Node, so that benchmarks measure what ships. */
+export const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+  // The GRU steps allocate many small tensors, which the arena serves faster.
+  enableCpuMemArena: true,
+  // A pattern is cached per input shape, and shapes vary with the recording.
+  enableMemPattern: false,
+}
+
 /** The parts of ONNX Runtime that differ between the phone, Node and the web. */
 export interface OnnxBackend {
   Tensor: TensorConstructor
