@@ -20,7 +20,7 @@ export const importAudio: Translation<typeof english> = {
   fileCount_one: 'Importer {{count}} fichier',
   fileCount_other: 'Importer {{count}} fichiers',
   cleanNoisy_one: 'Nettoyer le fichier bruyant',
-  cleanNoisy_other: 'Nettoyer les {{count}} fichiers bruyants',
+  cleanNoisy_other: 'Nettoyer {{count}} fichiers',
   freeRemaining_zero: 'Il ne vous reste aucun enregistrement gratuit',
   freeRemaining_one: 'Il vous reste {{count}} enregistrement gratuit',
   freeRemaining_other: 'Il vous reste {{count}} enregistrements gratuits',
