@@ -117,7 +117,13 @@ export async function addWavFile(
 
 export async function openRecording(page: Page, title: string) {
   await page.getByText(title).first().click()
-  await expect(page.getByRole('slider')).toBeVisible()
+  await waitForWaveform(page)
+}
+
+/** The unplayed bars are transparent until the levels have been read. */
+export function waitForWaveform(page: Page) {
+  const bars = page.getByRole('slider').locator('path[stroke-opacity="0.5"]')
+  return expect(bars).toBeAttached()
 }
 
 /** Moves the mouse to `fraction` of the waveform's width. */
