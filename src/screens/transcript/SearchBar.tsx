@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.xl,
-    paddingTop: spacing.xs,
+    paddingVertical: spacing.xs,
   },
   fieldRow: {
     flexGrow: 3,

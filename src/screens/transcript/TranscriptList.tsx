@@ -101,7 +101,7 @@ export function TranscriptList({
     const isAtRest =
       !isPlaying && !isPastHeader && (headerHeight > 0 || currentIndex <= 0)
     if (isFollowing && canFollow && !isAtRest) {
-      scroll.revealRow(Math.max(0, currentIndex), { isAnimated: true })
+      scroll.revealRow(Math.max(0, currentIndex))
     }
   })
   const playbackKey = `${seekCount}/${isPlaying && currentIndex}`
@@ -111,8 +111,7 @@ export function TranscriptList({
 
   const revealFocus = useEffectEvent(() => {
     if (!focus || focus.timeMs === null) return
-    const index = Math.max(0, findRowIndex(rows, focus.timeMs))
-    scroll.revealRow(index, { isAnimated: false })
+    scroll.jumpToRow(Math.max(0, findRowIndex(rows, focus.timeMs)))
   })
   useEffect(
     () => revealFocus(),

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   columns: {
     flexDirection: 'row',
     gap: spacing.xxl,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.xs,
   },
   column: { flex: 1 },
 })

@@ -29,7 +29,9 @@ export interface ListScroll {
   getScrollOffset(): number
   isRowVisible(index: number): boolean
   /** Scrolls unless the whole row is visible already. */
-  revealRow(index: number, options: { isAnimated: boolean }): void
+  revealRow(index: number): void
+  /** Puts the row near the top at once. */
+  jumpToRow(index: number): void
   /** Notes the reading position. Returns false where a scroll was programmatic. */
   trackScroll(scrollOffset: number): boolean
   /** The user's finger ends any programmatic scroll. */
@@ -84,6 +86,17 @@ export function useListScroll(
     })
   }
 
+  function showRow(index: number, animated: boolean): void {
+    if (!rows[index]) return
+    const contextHeight = index > 0 ? (measureRow(index - 1)?.height ?? 0) : 0
+    const offset =
+      contextHeight <= MAX_CONTEXT_SHARE * getVisibleHeight()
+        ? contextHeight
+        : 0
+    setReadingPosition(index, offset)
+    scrollToRow(index, offset, animated)
+  }
+
   const restoreReadingPosition = useEffectEvent(() => {
     const position = readingPositionRef.current
     if (!position || rows.length === 0) return
@@ -98,16 +111,11 @@ export function useListScroll(
   return {
     isRowVisible,
 
-    revealRow(index, { isAnimated }) {
-      if (!rows[index] || isRowVisible(index)) return
-      const contextHeight = index > 0 ? (measureRow(index - 1)?.height ?? 0) : 0
-      const offset =
-        contextHeight <= MAX_CONTEXT_SHARE * getVisibleHeight()
-          ? contextHeight
-          : 0
-      setReadingPosition(index, offset)
-      scrollToRow(index, offset, isAnimated && !isMotionReduced)
+    revealRow(index) {
+      if (!isRowVisible(index)) showRow(index, !isMotionReduced)
     },
+
+    jumpToRow: (index) => showRow(index, false),
 
     getScrollOffset: () => scrollOffsetRef.current,
 
