@@ -6,7 +6,6 @@ import {
   addAnalysisBasisInputs,
   addHopInputs,
   addPower,
-  addReshape,
   addSamplesOutput,
   addSizes,
   addStft,
@@ -20,9 +19,9 @@ const MAKEUP_GAIN = 1.2
 const MUTED_BIN_COUNT = 3
 const MIN_NOISE_POWER = 1e-20
 
-/** Returns the power of `spectrum` averaged over channels, `[1, bin, 1, stftFrame]`. */
-function addMeanPower(graph: GraphBuilder, spectrum: Value): Value {
-  return graph.addNode('ReduceMean', [
+/** Returns the power of `spectrum` summed over channels, `[1, bin, 1, stftFrame]`. */
+function addTotalPower(graph: GraphBuilder, spectrum: Value): Value {
+  return graph.addNode('ReduceSum', [
     addPower(graph, spectrum),
     graph.addIntegers([2]),
   ])
@@ -36,7 +35,7 @@ export function buildSpectralNoiseGraph(
   const basis = addAnalysisBasisInputs(graph)
   const spectrum = addStft(graph, basis, addHopInputs(graph, sampleFormat))
   const evenFrames = graph.addNode('Slice', [
-    addMeanPower(graph, spectrum),
+    addTotalPower(graph, spectrum),
     ...[0, Number.MAX_SAFE_INTEGER, 3, 2].map((value) =>
       graph.addIntegers([value])
     ),
@@ -50,24 +49,48 @@ export function buildSpectralNoiseGraph(
   return graph
 }
 
-/**
- * Averages `[1, bin, 1, stftFrame]` gains over a triangle of neighbors, and drops
- * the context frames. Unsmoothed gains turn noise into isolated, audible tones.
- */
-function addSmoothing(graph: GraphBuilder, gains: Value): Value {
-  const kernel_shape = [2, SPECTRAL_CONTEXT_HOP_COUNT + 1]
-  const image = addReshape(graph, gains, [
-    1,
-    1,
-    -1,
-    addSizes(graph, gains, 3, 4),
+/** Averages `[1, bin, 1, stftFrame]` over a triangle of frames, and drops the context frames. */
+function addTimeSmoothing(graph: GraphBuilder, gains: Value): Value {
+  const radius = SPECTRAL_CONTEXT_HOP_COUNT + 1
+  const frameCount = graph.cast(
+    graph.reshape(addSizes(graph, gains, 3, 4), []),
+    'float32'
+  )
+  const frames = graph.addNode('Range', [
+    graph.addScalar(0),
+    frameCount,
+    graph.addScalar(1),
   ])
-  const once = graph.addNode('AveragePool', [image], {
-    kernel_shape,
-    pads: [1, 0, 1, 0],
-  })
-  const twice = graph.addNode('AveragePool', [once], { kernel_shape })
-  return addReshape(graph, twice, [-1, 1, addSizes(graph, twice, 3, 4)])
+  const distances = graph.addNode('Sub', [
+    graph.reshape(frames, [-1, 1]),
+    graph.slice(frames, 0, radius - 1, 1 - radius),
+  ])
+  const triangle = graph.addNode('Relu', [
+    graph.addNode('Sub', [
+      graph.addScalar(radius),
+      graph.addNode('Abs', [distances]),
+    ]),
+  ])
+  const weights = graph.addNode('Div', [triangle, graph.addScalar(radius ** 2)])
+  return graph.addNode('MatMul', [gains, weights])
+}
+
+/** Averages each bin with its neighbors, and mutes the lowest bins and the highest. */
+function addBinSmoothing(graph: GraphBuilder, gains: Value): Value {
+  const addPairSums = (value: Value): Value =>
+    graph.addNode('Add', [
+      graph.slice(value, 1, 0, -1),
+      graph.slice(value, 1, 1),
+    ])
+  const sums = addPairSums(
+    addPairSums(graph.slice(gains, 1, MUTED_BIN_COUNT - 1))
+  )
+  return graph.addNode('Pad', [
+    graph.addNode('Mul', [sums, graph.addScalar(1 / 4)]),
+    graph.addIntegers([MUTED_BIN_COUNT, 1]),
+    '',
+    graph.addIntegers([1]),
+  ])
 }
 
 /** Applies one gain per bin and STFT frame, from its ratio to `noisePower`, to every channel. */
@@ -78,7 +101,7 @@ export function buildSpectralFilterGraph(
   const basis = addAnalysisBasisInputs(graph)
   const noisePower = graph.addInput('noisePower', 'float32', [1, 'bin', 1, 1])
   const spectrum = addStft(graph, basis, addHopInputs(graph, sampleFormat))
-  const power = addMeanPower(graph, spectrum)
+  const power = addTotalPower(graph, spectrum)
   const threshold = graph.addNode('Mul', [
     noisePower,
     graph.addScalar(NOISE_SCALE),
@@ -87,23 +110,18 @@ export function buildSpectralFilterGraph(
     power,
     graph.addNode('Add', [power, threshold]),
   ])
+  // Unsmoothed gains would turn noise into isolated, audible tones.
+  const smoothed = addBinSmoothing(graph, addTimeSmoothing(graph, rawGains))
   const gains = clip(
     graph,
-    graph.addNode('Mul', [
-      addSmoothing(graph, rawGains),
-      graph.addScalar(MAKEUP_GAIN),
-    ]),
+    graph.addNode('Mul', [smoothed, graph.addScalar(MAKEUP_GAIN)]),
     0,
     1
   )
-  const highPassGains = graph.addNode('Pad', [
-    graph.slice(gains, 0, MUTED_BIN_COUNT),
-    graph.addIntegers([MUTED_BIN_COUNT, 0, 0, 0, 0, 0]),
-  ])
   const context = SPECTRAL_CONTEXT_HOP_COUNT
   const filtered = graph.addNode('Mul', [
     graph.slice(spectrum, 3, context, -context),
-    highPassGains,
+    gains,
   ])
   addSamplesOutput(graph, basis, filtered, sampleFormat)
   return graph

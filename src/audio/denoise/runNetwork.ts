@@ -11,7 +11,7 @@ import {
 } from './graphContract'
 
 /** The steps of all segments in one run: few enough for the CPU cache. */
-const BATCH_STEP_COUNT = 108
+const BATCH_STEP_COUNT = 180
 
 export interface NetworkPlan {
   /** The feature row of the first step whose filter is needed. */
@@ -47,8 +47,10 @@ export async function runNetwork(
   filters: Float32Array = new Float32Array(stepCount * FILTER_SIZE)
 ): Promise<Float32Array> {
   const segmentSize = Math.ceil(stepCount / segmentCount)
+  const totalSize = warmUpCount + segmentSize
+  const blockCount = Math.ceil((segmentCount * totalSize) / BATCH_STEP_COUNT)
   const blockSize =
-    STEP_MULTIPLE * Math.ceil(BATCH_STEP_COUNT / segmentCount / STEP_MULTIPLE)
+    STEP_MULTIPLE * Math.ceil(totalSize / blockCount / STEP_MULTIPLE)
   const rowCount = HISTORY_COUNT + blockSize
   const batch = createZeros([segmentCount, rowCount, FEATURE_COUNT])
   let gruState: Tensor = createZeros([GRU_LAYER_COUNT, segmentCount, GRU_SIZE])
@@ -89,7 +91,7 @@ export async function runNetwork(
         targetRow * FILTER_SIZE
       )
     }
-    onProgress((warmUpCount + endStep) / (warmUpCount + segmentSize))
+    onProgress((warmUpCount + endStep) / totalSize)
   }
   return filters
 }
