@@ -3,12 +3,13 @@ import { FIXED_TEXT } from '../../../dev/fakes/transcriber'
 import { createTestServices } from '../../../test/support/app'
 import {
   openRecordingScreen,
-  pressControl,
+  pressRadio,
 } from '../../../test/support/recordingScreen'
+import { pressButton } from '../../../test/support/screens'
 
 async function pressTranscribe(services = createTestServices()) {
   const context = await openRecordingScreen({ isCleaned: true, services })
-  await pressControl('button', 'Transcribe')
+  await pressButton('Transcribe')
   return context
 }
 
@@ -36,17 +37,17 @@ test('Download installs the model and then transcribes', async () => {
     'Transcription needs a one-time speech model download. Audio is not sent.'
   )
 
-  await pressControl('button', 'Download')
+  await pressButton('Download')
 
   expect(await screen.findByText(FIXED_TEXT)).toBeOnTheScreen()
 })
 
 test('the model of the chosen language is downloaded', async () => {
   const { services } = await pressTranscribe()
-  await pressControl('button', 'Language, English (US)')
-  await pressControl('radio', 'French (Canada)')
+  await pressButton('Language, English (US)')
+  await pressRadio('French (Canada)')
 
-  await pressControl('button', 'Download')
+  await pressButton('Download')
 
   await screen.findByText(FIXED_TEXT)
   expect(services.speechModelProvider.installedLanguages).toEqual(['fr-CA'])
@@ -56,7 +57,7 @@ test('a failed download offers Download and Cancel again', async () => {
   const { services } = await pressTranscribe()
   services.speechModelProvider.downloadOutcome = 'failed'
 
-  await pressControl('button', 'Download')
+  await pressButton('Download')
 
   await screen.findByText('The download failed')
   expect(screen.getByRole('button', { name: 'Download' })).toBeEnabled()
@@ -67,7 +68,7 @@ test('closing the dialog cancels the download', async () => {
   const { services, goBack } = await pressTranscribe()
   services.speechModelProvider.downloadOutcome = 'stalled'
   const download = jest.spyOn(services.speechModelProvider, 'download')
-  await pressControl('button', 'Download')
+  await pressButton('Download')
   await screen.findByText('40%')
 
   await goBack()
@@ -84,10 +85,10 @@ test('a denied permission leads to the system settings', async () => {
     permissionAnswer: 'denied',
   })
   const openAppSettings = jest.spyOn(services.device, 'openAppSettings')
-  await pressControl('button', 'Download')
-  await pressControl('button', 'Continue')
+  await pressButton('Download')
+  await pressButton('Continue')
 
-  await pressControl('button', 'Open Settings')
+  await pressButton('Open Settings')
 
   expect(openAppSettings).toHaveBeenCalledTimes(1)
 })

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import type { TranscriptVersion } from '@/features/transcription/transcript'
 import { importAndClean } from '../../../test/support/app'
-import { pressControl } from '../../../test/support/recordingScreen'
+import { pressRadio } from '../../../test/support/recordingScreen'
+import { pressButton } from '../../../test/support/screens'
 import {
   PHONE_WINDOW,
   renderApp,
@@ -53,16 +54,16 @@ function getPlayerState({ app }: Awaited<ReturnType<typeof openTranscripts>>) {
 
 test('acceptance 7: the switch shows the transcript of each version', async () => {
   const { setLines } = await openTranscripts([])
-  await pressControl('radio', 'Original')
+  await pressRadio('Original')
   setLines(LINES.original)
-  await pressControl('button', 'Transcribe')
+  await pressButton('Transcribe')
   await screen.findByText('Transcribe Cleaned too')
   setLines(LINES.cleaned)
-  await pressControl('button', 'Transcribe Cleaned too')
+  await pressButton('Transcribe Cleaned too')
   await screen.findByText('2 differences')
   expect(screen.getByText(LINES.original[0])).toBeOnTheScreen()
 
-  await pressControl('radio', 'Cleaned')
+  await pressRadio('Cleaned')
 
   expect(screen.getByText(LINES.cleaned[0])).toBeOnTheScreen()
   expect(screen.queryByText(LINES.original[0])).toBeNull()
@@ -71,7 +72,7 @@ test('acceptance 7: the switch shows the transcript of each version', async () =
 test('Removed disables the panel', async () => {
   await openTranscripts(['cleaned'])
 
-  await pressControl('radio', 'Removed')
+  await pressRadio('Removed')
 
   expect(screen.getByText(/Removed audio has no transcript/)).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Copy transcript' })).toBeDisabled()
@@ -83,7 +84,7 @@ test('Removed disables the panel', async () => {
 test('tapping a segment seeks to it and highlights it', async () => {
   const context = await openTranscripts(['cleaned'])
 
-  await pressControl('button', /stayed open/)
+  await pressButton(/stayed open/)
 
   expect(getPlayerState(context).positionSec).toBe(5)
   expect(screen.getByRole('button', { name: /stayed open/ })).toBeSelected()
@@ -91,19 +92,19 @@ test('tapping a segment seeks to it and highlights it', async () => {
 
 test('scrolling during playback offers a way back', async () => {
   await openTranscripts(['cleaned'])
-  await pressControl('button', 'Play')
+  await pressButton('Play')
 
   fireEvent(screen.getByTestId('transcript-list'), 'scrollBeginDrag')
-  await pressControl('button', 'Back to playback')
+  await pressButton('Back to playback')
 
   expect(screen.queryByText('Back to playback')).toBeNull()
 })
 
 test('stepping to a difference plays from just before it', async () => {
   const context = await openTranscripts(['original', 'cleaned'])
-  await pressControl('button', '2 differences')
+  await pressButton('2 differences')
 
-  await pressControl('button', 'Next difference')
+  await pressButton('Next difference')
 
   expect(screen.getByText('Difference 2 of 2')).toBeOnTheScreen()
   expect(getPlayerState(context).isPlaying).toBe(true)
@@ -112,7 +113,7 @@ test('stepping to a difference plays from just before it', async () => {
 
 test('playback stops after the difference', async () => {
   const context = await openTranscripts(['original', 'cleaned'])
-  await pressControl('button', '2 differences')
+  await pressButton('2 differences')
 
   await act(async () => context.app.player.store.setState({ positionSec: 8 }))
 
@@ -121,9 +122,9 @@ test('playback stops after the difference', async () => {
 
 test('either side of a difference can be played', async () => {
   const context = await openTranscripts(['original', 'cleaned'])
-  await pressControl('button', '2 differences')
+  await pressButton('2 differences')
 
-  await pressControl('button', 'Play Original: trans top')
+  await pressButton('Play Original: trans top')
 
   expect(getPlayerState(context).audioVersion).toBe('original')
 })
@@ -138,11 +139,11 @@ test('screen readers are told which words differ', async () => {
 
 test('search ignores accents, and stepping wraps around', async () => {
   await openTranscripts(['cleaned'])
-  await pressControl('button', 'Search the transcript')
+  await pressButton('Search the transcript')
   fireEvent.changeText(screen.getByRole('searchbox'), 'CAFE')
   await screen.findByText('1 of 2')
 
-  await pressControl('button', 'Previous match')
+  await pressButton('Previous match')
 
   expect(screen.getByText('2 of 2')).toBeOnTheScreen()
 })
@@ -161,7 +162,7 @@ test('a wide panel shows both transcripts', async () => {
 test('Copy puts the text on the clipboard, and says so', async () => {
   const { services } = await openTranscripts(['cleaned'])
 
-  await pressControl('button', 'Copy transcript')
+  await pressButton('Copy transcript')
 
   expect(services.clipboard.text).toBe(LINES.cleaned.join('\n'))
   expect(screen.getByText('Transcript copied')).toBeOnTheScreen()
@@ -169,10 +170,10 @@ test('Copy puts the text on the clipboard, and says so', async () => {
 
 test('the export sheet shares the selected version as SRT', async () => {
   const { services } = await openTranscripts(['original', 'cleaned'])
-  await pressControl('button', 'Export transcript')
-  await pressControl('radio', /SRT/)
+  await pressButton('Export transcript')
+  await pressRadio(/SRT/)
 
-  await pressControl('button', 'Export SRT')
+  await pressButton('Export SRT')
 
   await waitFor(() => expect(screen.queryByText('Export SRT')).toBeNull())
   expect(parseSrt(readSharedText(services)).map(({ text }) => text)).toEqual(
@@ -199,7 +200,7 @@ test('the other version is not transcribed in another language without asking', 
   services.speechModelProvider.installedLanguages.push('fr-FR')
   await act(() => app.transcription.setup.selectLanguage('fr-FR'))
 
-  await pressControl('button', 'Transcribe Original too')
+  await pressButton('Transcribe Original too')
 
   expect(await screen.findByText('Ready to transcribe')).toBeOnTheScreen()
 })
@@ -207,9 +208,9 @@ test('the other version is not transcribed in another language without asking', 
 test('Cancel returns to the Transcribe button', async () => {
   const { services } = await openTranscripts([])
   services.transcriber.delayMs = Infinity
-  await pressControl('button', 'Transcribe')
+  await pressButton('Transcribe')
 
-  await pressControl('button', 'Cancel transcription')
+  await pressButton('Cancel transcription')
 
   expect(
     await screen.findByRole('button', { name: 'Transcribe' })
@@ -219,12 +220,12 @@ test('Cancel returns to the Transcribe button', async () => {
 test('a failed transcription can be retried', async () => {
   const { services, setLines } = await openTranscripts([])
   services.transcriber.errorCode = 'recognition_failed'
-  await pressControl('button', 'Transcribe')
+  await pressButton('Transcribe')
   await screen.findByText('Cleaned transcript stopped')
   services.transcriber.errorCode = null
   setLines(LINES.cleaned)
 
-  await pressControl('button', 'Retry')
+  await pressButton('Retry')
 
   expect(await screen.findByText('Transcribe Original too')).toBeOnTheScreen()
 })
@@ -233,7 +234,7 @@ test('a transcript without speech says so', async () => {
   const { setLines } = await openTranscripts([])
   setLines([])
 
-  await pressControl('button', 'Transcribe')
+  await pressButton('Transcribe')
 
   expect(await screen.findByText(/No speech was found/)).toBeOnTheScreen()
 })
