@@ -1,6 +1,7 @@
 import type { SampleFormat } from '@/services/audioCodecs'
 import type { GraphBuilder, GraphFiles } from '../onnx/graphBuilder'
 import { SAMPLE_FORMATS } from '../pcm/nodes'
+import { buildBlendGraph } from './blendGraph'
 import { buildDeepFilterGraph } from './deepFilterGraph'
 import { buildAnalysisGraph, buildFeatureGraph } from './featureGraphs'
 import type { Precision } from './layers'
@@ -41,6 +42,7 @@ export function buildNeuralGraphs(
   return {
     ...buildForEachFormat('neural_analysis', buildAnalysisGraph),
     ...buildForEachFormat('neural_filter', buildDeepFilterGraph),
+    ...buildForEachFormat('neural_blend', buildBlendGraph),
     neural_features: buildFeatureGraph().serialize('neural_features'),
     neural: buildNetworkGraph(readWeight, precision).serialize('neural'),
   }

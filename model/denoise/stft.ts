@@ -115,7 +115,7 @@ export function addPower(graph: GraphBuilder, spectrum: Value): Value {
   )
 }
 
-/** Inverts `addStft` and outputs, as `denoised`, the hops between the frames' centers. */
+/** Inverts `addStft`, and outputs the hops between the frames' centers and their powers. */
 export function addSamplesOutput(
   graph: GraphBuilder,
   basis: AnalysisBasis,
@@ -160,6 +160,15 @@ export function addSamplesOutput(
     sliceHalf(1, 0, -1),
     sliceHalf(0, 1, Number.MAX_SAFE_INTEGER),
   ])
+  const meanSquares = graph.addNode('ReduceMean', [
+    graph.addNode('Mul', [hops, hops]),
+    graph.addIntegers([1]),
+  ])
+  const hopPowers = graph.addNode('ReduceSum', [
+    meanSquares,
+    graph.addIntegers([2]),
+  ])
+  graph.addOutput('hopPowers', 'float32', [1, 1, 1, 'outputHop'], hopPowers)
   const interleaved = graph.transpose(
     graph.addNode('Flatten', [hops], { axis: 3 }),
     [1, 0]

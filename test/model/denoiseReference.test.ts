@@ -63,7 +63,8 @@ async function denoiseAsPublished(
     warmUpCount: 0,
   }
   const filters = await runNetwork(runtime, features, plan, TASK_OPTIONS)
-  return stages.applyFilters(hops, { startHop: 0, hopCount }, filters)
+  const block = { startHop: 0, hopCount }
+  return (await stages.applyFilters(hops, block, filters)).denoised.data
 }
 
 describe('fed as the stock model is', () => {

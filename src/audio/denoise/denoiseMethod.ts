@@ -1,9 +1,9 @@
-import type { PcmSamples } from '@/services/audioCodecs'
 import type { TaskOptions } from '@/services/cancellation'
+import type { TensorMap } from '@/services/inferenceRuntime'
 import type { Excerpt, HopRange } from './excerpt'
 
-/** Returns the denoised samples of `block`, which lies in the prepared range. */
-export type BlockFilter = (block: HopRange) => Promise<PcmSamples>
+/** Returns the `denoised` samples and the `hopPowers` of `block`, which lies in the prepared range. */
+export type BlockFilter = (block: HopRange) => Promise<TensorMap>
 
 /** What distinguishes one denoising method from the other. */
 export interface MethodDriver {

@@ -3,12 +3,25 @@ import { throwIfCancelled, type TaskOptions } from '@/services/cancellation'
 import type { AudioServices } from '@/services/services'
 import type { FrameRange, PcmFile } from '../pcm'
 import type { MethodDriver } from './denoiseMethod'
-import { getArrayType, readExcerpt, splitHops, type Excerpt } from './excerpt'
+import {
+  getArrayType,
+  getWindowPowers,
+  readExcerpt,
+  splitHops,
+  type Excerpt,
+} from './excerpt'
 
 const LEAD_IN_SEC = 2
 const LEAD_OUT_SEC = 0.2
 /** A short last chunk takes its statistics from this much audio. */
 const MIN_EXCERPT_SEC = 15
+
+export interface DenoisedRange {
+  samples: PcmSamples
+  /** Per window of two hops, without digital silence. */
+  denoisedPowers: Float32Array
+  originalPowers: Float32Array
+}
 
 /** Returns the number of the excerpt's hops that precede `sourceHop`. */
 function countHopsBefore({ sourceHops }: Excerpt, sourceHop: number): number {
@@ -48,7 +61,7 @@ export async function denoiseRange(
   original: PcmFile,
   range: FrameRange,
   { signal, onProgress }: TaskOptions
-): Promise<PcmSamples> {
+): Promise<DenoisedRange> {
   const { sampleRate, channelCount } = original.format
   const { hopFrameCount, preparationShare } = driver
   const leadInFrameCount = Math.min(
@@ -79,6 +92,7 @@ export async function denoiseRange(
   const startHop = countHopsBefore(excerpt, leadInHopCount)
   const hopCount =
     countHopsBefore(excerpt, leadInHopCount + rangeHopCount) - startHop
+  const hopPowers = new Float32Array(hopCount)
   if (hopCount > 0) {
     const filterBlock = await driver.prepareFilter(
       excerpt,
@@ -89,10 +103,24 @@ export async function denoiseRange(
       throwIfCancelled(signal)
       const endHop = block.startHop + block.hopCount
       const targetHops = excerpt.sourceHops.slice(block.startHop, endHop)
-      scatterHops(await filterBlock(block), targetHops, leadInHopCount, output)
+      const outputs = await filterBlock(block)
+      scatterHops(
+        outputs.denoised.data as PcmSamples,
+        targetHops,
+        leadInHopCount,
+        output
+      )
+      hopPowers.set(
+        outputs.hopPowers.data as Float32Array,
+        block.startHop - startHop
+      )
       const done = (endHop - startHop) / hopCount
       onProgress(preparationShare + done * (1 - preparationShare))
     }
   }
-  return output.subarray(0, range.frameCount * channelCount)
+  return {
+    samples: output.subarray(0, range.frameCount * channelCount),
+    denoisedPowers: getWindowPowers(hopPowers),
+    originalPowers: excerpt.windowPowers.slice(startHop, startHop + hopCount),
+  }
 }

@@ -3,9 +3,10 @@ import type { TaskOptions } from '@/services/cancellation'
 import type { AudioServices } from '@/services/services'
 import type { DenoiseMethod } from '../cleanupSettings'
 import { getHopFrameCount, planChunks } from '../framing'
-import type { FrameRange } from '../pcm'
+import type { FrameRange, PcmFile } from '../pcm'
 import type { MeasuredPcmFile } from '../recordingAudio'
 import { denoiseRange } from './denoiseRange'
+import { blendSamples, getSpectralWeight } from './distantVoice'
 import { createNeuralDriver } from './neuralDriver'
 import { createSpectralDriver } from './spectralDriver'
 
@@ -23,9 +24,56 @@ interface Overlap {
   samples: PcmSamples
 }
 
-const DRIVER_FACTORIES = {
-  neural: createNeuralDriver,
-  spectral: createSpectralDriver,
+type RangeDenoiser = (
+  range: FrameRange,
+  options: TaskOptions
+) => Promise<PcmSamples>
+
+/** For work that the reported progress does not include. */
+function withoutProgress({ signal }: TaskOptions): TaskOptions {
+  return { signal, onProgress: () => undefined }
+}
+
+function createSpectralDenoiser(
+  services: AudioServices,
+  original: PcmFile
+): RangeDenoiser {
+  const driver = createSpectralDriver(
+    services.inferenceRuntime,
+    original.format.sampleRate
+  )
+  return async (range, options) =>
+    (await denoiseRange(services, driver, original, range, options)).samples
+}
+
+function createNeuralDenoiser(
+  services: AudioServices,
+  original: PcmFile
+): RangeDenoiser {
+  const runtime = services.inferenceRuntime
+  const driver = createNeuralDriver(runtime, original.format.sampleRate)
+  let denoiseSpectrally: RangeDenoiser | undefined
+  return async (range, options) => {
+    const { samples, ...powers } = await denoiseRange(
+      services,
+      driver,
+      original,
+      range,
+      options
+    )
+    const spectralWeight = await getSpectralWeight(runtime, powers)
+    if (spectralWeight > 0) {
+      denoiseSpectrally ??= createSpectralDenoiser(services, original)
+      const spectral = await denoiseSpectrally(range, withoutProgress(options))
+      await blendSamples(runtime, samples, spectral, spectralWeight)
+    }
+    return samples
+  }
+}
+
+const RANGE_DENOISER_FACTORIES = {
+  neural: createNeuralDenoiser,
+  spectral: createSpectralDenoiser,
 }
 
 /** Fades the start of `samples` in, and `overlap` out. */
@@ -47,7 +95,7 @@ export function createDenoiser(
   original: MeasuredPcmFile
 ): Denoiser {
   const { sampleRate, channelCount } = original.format
-  const driver = DRIVER_FACTORIES[method](services.inferenceRuntime, sampleRate)
+  const denoiseFrames = RANGE_DENOISER_FACTORIES[method](services, original)
   let lastOverlap: Overlap | undefined
 
   /** Denoises `chunk` and 10 ms more, which it keeps as `lastOverlap`. */
@@ -60,13 +108,7 @@ export function createDenoiser(
       original.frameCount - startFrame
     )
     const range = { startFrame, frameCount: extendedFrameCount }
-    const samples = await denoiseRange(
-      services,
-      driver,
-      original,
-      range,
-      options
-    )
+    const samples = await denoiseFrames(range, options)
     lastOverlap = {
       startFrame: startFrame + frameCount,
       samples: samples.slice(frameCount * channelCount),
@@ -77,19 +119,19 @@ export function createDenoiser(
   /** After a resume, this denoises the previous chunk again. */
   async function getOverlap(
     startFrame: number,
-    signal: AbortSignal
+    options: TaskOptions
   ): Promise<PcmSamples | undefined> {
     if (startFrame === 0) return undefined
     if (lastOverlap?.startFrame !== startFrame) {
       const previousChunk = planChunks(startFrame, sampleRate).slice(-1)[0]
-      await denoiseWithOverlap(previousChunk, { signal, onProgress: () => {} })
+      await denoiseWithOverlap(previousChunk, withoutProgress(options))
     }
     return lastOverlap?.samples
   }
 
   return {
     async denoiseChunk(chunk, options) {
-      const overlap = await getOverlap(chunk.startFrame, options.signal)
+      const overlap = await getOverlap(chunk.startFrame, options)
       const samples = await denoiseWithOverlap(chunk, options)
       if (overlap) crossfade(overlap, samples, channelCount)
       return samples

@@ -117,7 +117,8 @@ export function getHopInputs(hops: Hops, ranges: HopRange[]): TensorMap {
   }
 }
 
-function getWindowPowers(hopPowers: Float32Array): Float32Array {
+/** Returns the mean power of each hop and the next. */
+export function getWindowPowers(hopPowers: Float32Array): Float32Array {
   const powers = hopPowers.slice()
   for (let hop = 0; hop < powers.length - 1; hop++) {
     powers[hop] = (hopPowers[hop] + hopPowers[hop + 1]) / 2

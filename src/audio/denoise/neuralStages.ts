@@ -1,5 +1,8 @@
-import type { PcmSamples } from '@/services/audioCodecs'
-import type { InferenceRuntime, Tensor } from '@/services/inferenceRuntime'
+import type {
+  InferenceRuntime,
+  Tensor,
+  TensorMap,
+} from '@/services/inferenceRuntime'
 import { createBandFill, createBandIndices, createBandMeans } from './bands'
 import {
   addInPlace,
@@ -51,7 +54,7 @@ export interface NeuralStages {
     hops: Hops,
     block: HopRange,
     filters: Float32Array
-  ): Promise<PcmSamples>
+  ): Promise<TensorMap>
 }
 
 export function createNeuralStages(
@@ -121,7 +124,7 @@ export function createNeuralStages(
       return features.data as Float32Array
     },
 
-    async applyFilters(hops, { startHop, hopCount }, filters) {
+    applyFilters(hops, { startHop, hopCount }, filters) {
       const marginHopCount = 1 + LOOKAHEAD_COUNT
       const range = {
         startHop: startHop - marginHopCount,
@@ -129,17 +132,13 @@ export function createNeuralStages(
       }
       const data = getFilterScratch((hopCount + 1) * FILTER_SIZE)
       data.set(filters.subarray(0, data.length))
-      const { denoised } = await runtime.runGraph(
-        `neural_filter_${hops.format.sampleFormat}`,
-        {
-          ...getHopInputs(hops, [range]),
-          ...basis.analysis,
-          ...basis.synthesis,
-          bandIndices,
-          filters: { data, dims: [hopCount + 1, FILTER_SIZE] },
-        }
-      )
-      return denoised.data as PcmSamples
+      return runtime.runGraph(`neural_filter_${hops.format.sampleFormat}`, {
+        ...getHopInputs(hops, [range]),
+        ...basis.analysis,
+        ...basis.synthesis,
+        bandIndices,
+        filters: { data, dims: [hopCount + 1, FILTER_SIZE] },
+      })
     },
   }
 }

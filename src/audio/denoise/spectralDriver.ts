@@ -1,4 +1,3 @@
-import type { PcmSamples } from '@/services/audioCodecs'
 import type { InferenceRuntime, Tensor } from '@/services/inferenceRuntime'
 import type { MethodDriver } from './denoiseMethod'
 import { getHopInputs, type Excerpt, type HopRange } from './excerpt'
@@ -45,12 +44,12 @@ export function createSpectralDriver(
     async prepareFilter(excerpt) {
       const noisePower = await measureNoisePower(excerpt)
       const marginHopCount = 1 + SPECTRAL_CONTEXT_HOP_COUNT
-      return async ({ startHop, hopCount }) => {
+      return ({ startHop, hopCount }) => {
         const range = {
           startHop: startHop - marginHopCount,
           hopCount: hopCount + 2 * marginHopCount,
         }
-        const { denoised } = await runtime.runGraph(
+        return runtime.runGraph(
           `spectral_filter_${excerpt.format.sampleFormat}`,
           {
             ...getHopInputs(excerpt, [range]),
@@ -59,7 +58,6 @@ export function createSpectralDriver(
             noisePower,
           }
         )
-        return denoised.data as PcmSamples
       }
     },
   }
