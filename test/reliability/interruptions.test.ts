@@ -7,12 +7,14 @@ import {
   getRecording,
   importAndClean,
   importFile,
+  importSpeech,
   launchApp,
   waitForJobs,
+  type TestServices,
 } from '../support/app'
 import { runCleanups } from '../support/cleanups'
-import { readFreeUsed } from '../support/cleaning'
-import { writeSpeechFile } from '../support/signals'
+import { createNeuralTestServices, readFreeUsed } from '../support/cleaning'
+import { writeSpeechFile, type SpeechFileOptions } from '../support/signals'
 import {
   getSourcePath,
   interceptWrites,
@@ -39,6 +41,8 @@ const FAULTS = {
 }
 
 interface Scenario {
+  createServices?(): TestServices
+  speech?: SpeechFileOptions
   /** Runs while the storage still works. */
   prepare?(app: AppStores, id: string): Promise<unknown>
   isImported: boolean
@@ -53,8 +57,8 @@ async function interruptEachWrite(
   scenario: Scenario
 ) {
   for (let faultIndex = 0; ; faultIndex++) {
-    const services = createTestServices()
-    const path = writeSpeechFile(SPEECH)
+    const services = (scenario.createServices ?? createTestServices)()
+    const path = writeSpeechFile(scenario.speech ?? SPEECH)
     let remainingWriteCount = Infinity
     const app = await launchApp(
       interceptWrites(services, (method) => {
@@ -118,6 +122,33 @@ describe.each(Object.entries(FAULTS))(
           if (getRecording(app, id).status === 'ready_to_clean')
             await cleanRecording(app, id)
           expect(readDenoisedBytes(app, id).equals(expectedBytes)).toBe(true)
+          expect(readFreeUsed(app)).toBe(1)
+          expect(listDataFiles(app.services)).toHaveLength(expectedFileCount)
+        },
+      })
+    })
+
+    test('of a change of method leaves one whole result', async () => {
+      const speech = { durationSec: 1 }
+      const referenceApp = await launchApp(createNeuralTestServices())
+      const referenceId = await importSpeech(referenceApp, speech)
+      const expectedBytes = {}
+      for (const method of ['spectral', 'neural'] as const) {
+        await cleanRecording(referenceApp, referenceId, method)
+        expectedBytes[method] = readDenoisedBytes(referenceApp, referenceId)
+      }
+      const expectedFileCount = listDataFiles(referenceApp.services).length
+      await interruptEachWrite(failingMethods, {
+        createServices: createNeuralTestServices,
+        speech,
+        isImported: true,
+        prepare: (app, id) => cleanRecording(app, id, 'spectral'),
+        run: (app, id) => cleanRecording(app, id, 'neural'),
+        async check(app, id) {
+          const { method } = getRecording(app, id).cleanup!
+          expect(readDenoisedBytes(app, id).equals(expectedBytes[method])).toBe(
+            true
+          )
           expect(readFreeUsed(app)).toBe(1)
           expect(listDataFiles(app.services)).toHaveLength(expectedFileCount)
         },

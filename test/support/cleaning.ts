@@ -1,8 +1,17 @@
 import type { AppStores } from '@/features/appStores'
 import { getFreeUsed } from '@/features/premium/entitlement'
 import type { Services } from '@/services/services'
-import { waitUntil, type TestServices } from './app'
+import { createTestServices, waitUntil, type TestServices } from './app'
+import { createNeuralRuntime, readRandomWeight } from './denoising'
 import { interceptWrites } from './storage'
+
+let neuralRuntime: Services['inferenceRuntime'] | undefined
+
+/** Returns services with both methods; the network has random weights. */
+export function createNeuralTestServices(): TestServices {
+  neuralRuntime ??= createNeuralRuntime(readRandomWeight)
+  return { ...createTestServices(), inferenceRuntime: neuralRuntime }
+}
 
 export function readFreeUsed(app: AppStores) {
   return getFreeUsed(app.premium.store.getState())
