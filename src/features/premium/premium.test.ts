@@ -91,3 +91,73 @@ test('after a cancelled purchase, a launch does not contact the store', async ()
   await launchPremium(services)
   expect(billing.requestCount).toBe(0)
 })
+
+describe('when the disk fills during a purchase', () => {
+  async function buyOnFullDisk() {
+    const launched = await launchPremium()
+    const { services, billing, premium } = launched
+    const setItem = jest.spyOn(services.keyValueStorage, 'setItem')
+    const { buy } = billing
+    billing.buy = () => {
+      setItem.mockRejectedValue(new Error('database or disk is full'))
+      return buy()
+    }
+    await premium.buy()
+    setItem.mockRestore()
+    return launched
+  }
+
+  test('Premium is granted at once', async () => {
+    expect((await buyOnFullDisk()).isPremium()).toBe(true)
+  })
+
+  test('Premium is stored at the next return to the foreground', async () => {
+    const { services, billing } = await buyOnFullDisk()
+    services.appLifecycle.setInForeground(true)
+    await new Promise((resolve) => setImmediate(resolve))
+    billing.outcome = 'unavailable'
+    expect((await launchPremium(services)).isPremium()).toBe(true)
+  })
+})
+
+describe('a day after a purchase became pending', () => {
+  afterEach(() => jest.useRealTimers())
+
+  async function launchNextDay() {
+    const { services, billing, premium } = await launchPremium()
+    billing.outcome = 'pending'
+    await premium.buy()
+    premium.stop()
+    jest.useFakeTimers({
+      now: Date.now() + 25 * 3_600_000,
+      doNotFake: ['setImmediate', 'setTimeout'],
+    })
+    return launchPremium(services)
+  }
+
+  test('it is no longer shown as pending', async () => {
+    const { premium } = await launchNextDay()
+    expect(premium.store.getState().openPurchase).not.toBe('pending')
+  })
+
+  test('its approval still grants Premium', async () => {
+    const { services, billing } = await launchNextDay()
+    billing.ownership = 'owned'
+    expect((await launchPremium(services)).isPremium()).toBe(true)
+  })
+
+  test('a new request is shown as pending', async () => {
+    const { premium } = await launchNextDay()
+    await premium.buy()
+    expect(premium.store.getState().openPurchase).toBe('pending')
+  })
+})
+
+test('Premium returns when the user signs in to the store again', async () => {
+  const { services, billing, premium } = await launchPremium()
+  await premium.buy()
+  billing.ownership = 'not_owned'
+  await launchPremium(services)
+  billing.ownership = 'owned'
+  expect((await launchPremium(services)).isPremium()).toBe(true)
+})

@@ -11,6 +11,7 @@ import {
   ENTITLEMENT_KEY,
   entitlementSchema,
   FREE_ENTITLEMENT,
+  getOwnershipChanges,
   type Entitlement,
 } from './entitlement'
 
@@ -23,7 +24,7 @@ const OWNERSHIP_BY_OUTCOME: Partial<Record<RestoreOutcome, Ownership>> = {
 export interface Premium {
   store: StoreApi<Entitlement>
   load(): Promise<void>
-  /** Follows the store, if the user owns Premium or has begun a purchase. */
+  /** Follows the store, if the user has owned Premium or begun a purchase. */
   start(): void
   stop(): void
   getProduct(): Promise<ProductResult>
@@ -42,7 +43,7 @@ export function createPremium({
   Services,
   'keyValueStorage' | 'billing' | 'appLifecycle' | 'haptics'
 >): Premium {
-  const { store, load, update } = createPersistedStore(
+  const { store, load, update, forceUpdate } = createPersistedStore(
     keyValueStorage,
     ENTITLEMENT_KEY,
     entitlementSchema,
@@ -52,39 +53,39 @@ export function createPremium({
   let unsubscribeFromLifecycle: (() => void) | undefined
   let activePurchase: Promise<PurchaseOutcome> | undefined
 
-  async function applyOwnership(ownership: Ownership): Promise<void> {
-    const isOwned = ownership === 'owned'
-    await update(({ purchasedAt }) => ({
-      premium: isOwned,
-      purchasedAt: isOwned ? (purchasedAt ?? new Date().toISOString()) : null,
-      openPurchase: ownership === 'pending' ? 'pending' : null,
-    }))
+  /** A full disk must not withhold a purchase; each refresh writes it again. */
+  function applyOwnership(ownership: Ownership): Promise<void> {
+    return forceUpdate((entitlement) =>
+      getOwnershipChanges(entitlement, ownership)
+    )
   }
 
   function subscribeToBilling(): void {
-    unsubscribeFromBilling ??= billing.subscribeToOwnership((ownership) => {
-      // After a failed write, the next refresh reports the ownership again.
-      applyOwnership(ownership).catch(() => undefined)
-    })
+    unsubscribeFromBilling ??= billing.subscribeToOwnership(
+      (ownership) => void applyOwnership(ownership)
+    )
   }
 
   async function refreshOwnership(): Promise<void> {
     const entitlement = store.getState()
     if (activePurchase) return
-    if (!entitlement.premium && !entitlement.openPurchase) return
+    if (!entitlement.purchasedAt && !entitlement.openPurchase) return
     subscribeToBilling()
     const ownership = await billing.getOwnership()
     const isOutdated =
       activePurchase !== undefined ||
       store.getState().premium !== entitlement.premium
     if (ownership === 'unavailable' || isOutdated) return
-    await applyOwnership(ownership).catch(() => undefined)
+    await applyOwnership(ownership)
   }
 
   async function applyOutcome(outcome: RestoreOutcome): Promise<void> {
     const ownership = OWNERSHIP_BY_OUTCOME[outcome]
     if (!ownership) return
-    await applyOwnership(ownership)
+    // The answer to the user's own request restarts the pending timeout.
+    await forceUpdate((entitlement) =>
+      getOwnershipChanges({ ...entitlement, pendingSince: null }, ownership)
+    )
     if (ownership === 'owned') haptics.playSuccess()
     if (ownership !== 'not_owned') subscribeToBilling()
   }
@@ -94,7 +95,7 @@ export function createPremium({
     const { openPurchase } = store.getState()
     await update(() => ({ openPurchase: openPurchase ?? 'started' }))
     const outcome = await billing.buy()
-    if (outcome === 'cancelled') await update(() => ({ openPurchase }))
+    if (outcome === 'cancelled') await forceUpdate(() => ({ openPurchase }))
     await applyOutcome(outcome)
     return outcome
   }

@@ -9,6 +9,11 @@ export interface PersistedStore<State> {
   load(): Promise<void>
   /** Writes the change, then publishes it. Rejects until `load` succeeds. */
   update(getChanges: (state: State) => Partial<State>): Promise<void>
+  /**
+   * Like `update`, but publishes the change even if it cannot be written. It
+   * always writes, so a later call stores what an earlier one could not.
+   */
+  forceUpdate(getChanges: (state: State) => Partial<State>): Promise<void>
 }
 
 /** Keeps one object under `key`. A corrupt value reads as `defaultState`. */
@@ -21,6 +26,11 @@ export function createPersistedStore<State extends object>(
   const store = createStore<State>(() => defaultState)
   const runExclusively = pLimit(1)
   let isLoaded = false
+
+  function getNextState(getChanges: (state: State) => Partial<State>): State {
+    if (!isLoaded) throw new Error(`key "${key}" has not been loaded`)
+    return { ...store.getState(), ...getChanges(store.getState()) }
+  }
 
   return {
     store,
@@ -36,11 +46,17 @@ export function createPersistedStore<State extends object>(
 
     update: (getChanges) =>
       runExclusively(async () => {
-        if (!isLoaded) throw new Error(`key "${key}" has not been loaded`)
-        const state = { ...store.getState(), ...getChanges(store.getState()) }
+        const state = getNextState(getChanges)
         const json = serializeValue(state)
         if (json === serializeValue(store.getState())) return
         await storage.setItem(key, json)
+        store.setState(state)
+      }),
+
+    forceUpdate: (getChanges) =>
+      runExclusively(async () => {
+        const state = getNextState(getChanges)
+        await storage.setItem(key, serializeValue(state)).catch(() => undefined)
         store.setState(state)
       }),
   }
