@@ -13,6 +13,11 @@ import {
 import { writePcmFrames } from './pcm'
 import type { MeasuredPcmFile } from './recordingAudio'
 
+export interface DecodeOptions extends TaskOptions {
+  /** Awaited before each block is written; a rejection stops the decoding. */
+  beforeWrite?: (byteCount: number) => Promise<void>
+}
+
 /** Fills `buffer` from the stream; only the last block comes back shorter. */
 async function readBlock(
   stream: DecodeStream,
@@ -47,7 +52,7 @@ async function writeStream(
   stream: DecodeStream,
   output: Pick<MeasuredPcmFile, 'uri' | 'levelsUri'>,
   expectedDurationSec: number,
-  { signal, onProgress }: TaskOptions
+  { signal, onProgress, beforeWrite }: DecodeOptions
 ): Promise<MeasuredPcmFile> {
   const { fileStorage, inferenceRuntime } = services
   const { format } = stream
@@ -70,6 +75,7 @@ async function writeStream(
     assertSupportedDuration(durationSec)
 
     const samples = await sanitizeSamples(inferenceRuntime, block)
+    await beforeWrite?.(samples.byteLength)
     await writePcmFrames(fileStorage, file, startFrame, samples)
     await writeLevels(services, file, startFrame, { original: samples })
     onProgress(Math.min(durationSec / expectedDurationSec, 1))
@@ -85,7 +91,7 @@ export async function decodeAudioFile(
   services: AudioServices,
   sourceUri: string,
   output: Pick<MeasuredPcmFile, 'uri' | 'levelsUri'>,
-  options: TaskOptions
+  options: DecodeOptions
 ): Promise<MeasuredPcmFile> {
   const source = await identifyAudioSource(services, sourceUri)
   const durationSec = source.metadata.durationSec || MAX_DURATION_SEC

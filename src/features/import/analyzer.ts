@@ -10,7 +10,10 @@ import {
   getSourceUri,
 } from '@/features/recordings/recordingFiles'
 import { getAnalyzedStatus } from '@/features/recordings/statusTransitions'
-import { assertFreeSpace } from '@/features/storage/freeSpace'
+import {
+  assertFreeSpace,
+  createFreeSpaceGuard,
+} from '@/features/storage/freeSpace'
 import type { AudioMetadata } from '@/services/audioCodecs'
 import type { TaskOptions } from '@/services/cancellation'
 import { toFailure } from '@/services/errors'
@@ -46,7 +49,11 @@ export function createAnalyzer({
     await assertFreeSpace(fileStorage, estimatePcmBytes(metadata))
 
     const output = getPcmUris(fileStorage, recording.id, 'original')
-    const original = await decodeAudioFile(services, sourceUri, output, options)
+    const original = await decodeAudioFile(services, sourceUri, output, {
+      ...options,
+      // The declared duration may be absent or too short.
+      beforeWrite: createFreeSpaceGuard(fileStorage),
+    })
     const { format, frameCount } = original
     const analysis = {
       sampleFormat: format.sampleFormat,

@@ -100,6 +100,33 @@ test('a file that does not fit is rejected with its shortfall', async () => {
   expect(rejection?.shortfallBytes).toBeGreaterThan(0)
 })
 
+test('a source of unknown duration stops decoding before the disk is full', async () => {
+  const services = createTestServices()
+  const { fileStorage } = services
+  const format = { sampleRate: 96_000, channelCount: 8, sampleFormat: 'int16' }
+  let freeBytes = 120_000_000
+  fileStorage.getFreeBytes = async () => freeBytes
+  fileStorage.writeBytes = async (_uri, _offset, bytes) => {
+    freeBytes -= bytes.length
+    if (freeBytes < 0) throw new AppError('storage_full', 'ENOSPC')
+  }
+  services.platformDecoder = {
+    probeFile: async () => ({ ...format, durationSec: null }),
+    openStream: async () => ({
+      format,
+      readFrames: async (frameCount) => new Int16Array(8 * frameCount),
+      close: async () => undefined,
+    }),
+  }
+  const app = await launchApp(services)
+  const { recordingId } = await importFile(
+    app,
+    writeTemporaryFile('Call.webm', 'webm')
+  )
+  expect(getRecording(app, recordingId).failure?.code).toBe('storage_full')
+  expect(freeBytes).toBeGreaterThan(50_000_000)
+})
+
 test('a corrupt audio file becomes a failed recording', async () => {
   const app = await launchApp(createCorruptFileServices())
   const { recordingId } = await importFile(
@@ -151,6 +178,19 @@ test('a cancelled copy leaves no recording and no file', async () => {
   await importFile(app, writeSpeechFile())
   expect(await services.keyValueStorage.getAllKeys()).toEqual([])
   expect(listDataFiles(services)).toEqual([])
+})
+
+test('Cancel after the last block of a copy leaves no recording', async () => {
+  const services = createTestServices()
+  const app = await launchApp(services)
+  const { copyFile } = services.fileStorage
+  services.fileStorage.copyFile = async (...parameters) => {
+    await copyFile(...parameters)
+    const [{ recordingId }] = app.importer.store.getState().items
+    void app.importer.cancelCopy(recordingId)
+  }
+  await importFile(app, writeSpeechFile())
+  expect(app.library.store.getState().recordingIds).toEqual([])
 })
 
 test.each(['cold', 'warm'])(

@@ -6,7 +6,7 @@ import type { Recording } from '@/features/recordings/recording'
 import { getSourceUri } from '@/features/recordings/recordingFiles'
 import { assertFreeSpace } from '@/features/storage/freeSpace'
 import type { AudioMetadata } from '@/services/audioCodecs'
-import type { TaskOptions } from '@/services/cancellation'
+import { throwIfCancelled, type TaskOptions } from '@/services/cancellation'
 import { hasErrorCode, toFailure, type Failure } from '@/services/errors'
 import type { ExternalFile } from '@/services/system'
 import { estimatePcmBytes, type Analyzer } from './analyzer'
@@ -81,6 +81,7 @@ export function createImporter(
       const sourceFileName = getSourceFileName(file.name)
       const sourceUri = getSourceUri(fileStorage, { id, sourceFileName })
       await fileStorage.copyFile(file.uri, sourceUri, options)
+      throwIfCancelled(options.signal)
       return {
         id,
         title,
