@@ -1,4 +1,5 @@
-import { rmSync } from 'node:fs'
+import { existsSync, rmSync } from 'node:fs'
+import { dirname, join } from 'node:path'
 import {
   cleanRecording,
   createTestServices,
@@ -95,6 +96,28 @@ test.each(['original', 'denoised'] as const)(
     expect(getRecording(app, id).status).toBe('ready_to_clean')
   }
 )
+
+test('opening a recording whose level file is missing measures it again', async () => {
+  const app = await launchApp()
+  const id = await importSpeech(app)
+  const levelsPath = join(
+    dirname(getPcmPath(app, id, 'original')),
+    'levels.bin'
+  )
+  rmSync(levelsPath)
+  await app.recordingActions.prepareRecording(id)
+  expect(existsSync(levelsPath)).toBe(true)
+})
+
+test('Retry leaves the failure of a repeated analysis as the only one', async () => {
+  const app = await launchApp()
+  const id = await importSpeech(app)
+  rmSync(getPcmPath(app, id, 'original'))
+  await cleanRecording(app, id)
+  rmSync(getSourcePath(app, id))
+  expect(await app.recordingActions.retryRecording(id)).toBeNull()
+  expect(getRecording(app, id).failure?.code).toBe('file_missing')
+})
 
 test('Retry after the decoded audio went missing decodes and cleans', async () => {
   const app = await launchApp()

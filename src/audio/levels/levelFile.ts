@@ -3,7 +3,7 @@ import type { FileStorage } from '@/services/fileStorage'
 import type { TensorMap } from '@/services/inferenceRuntime'
 import type { AudioServices } from '@/services/services'
 import { getWindowFrameCount } from '../framing'
-import { readPcmFrames, writePcmFrames, type PcmFile } from '../pcm'
+import { hasFrames, readPcmFrames, writePcmFrames, type PcmFile } from '../pcm'
 import type { MeasuredPcmFile } from '../recordingAudio'
 
 const MAX_BLOCK_SAMPLES = 1 << 19
@@ -43,6 +43,15 @@ function getLevelFile(file: MeasuredPcmFile, kind: LevelKind): PcmFile {
       sampleFormat: 'float32',
     },
   }
+}
+
+/** Tells whether the level file exists and holds a row for every window. */
+export function hasLevels(
+  fileStorage: FileStorage,
+  file: MeasuredPcmFile,
+  kind: LevelKind
+): Promise<boolean> {
+  return hasFrames(fileStorage, getLevelFile(file, kind))
 }
 
 /** Reads rows, with zeros for windows outside the recording. */

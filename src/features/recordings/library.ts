@@ -28,7 +28,7 @@ export interface LibraryState {
 
 /**
  * Stores each recording under its own key. A change is published only after it
- * is written, and files are deleted only under a tombstone.
+ * is written, and a tombstone marks files that are incomplete or being deleted.
  */
 export interface Library {
   store: StoreApi<LibraryState>
@@ -143,14 +143,15 @@ export function createLibrary({
     return keyValueStorage.removeMany(names.map((name) => getKey(id, name)))
   }
 
-  async function purgeRecording(id: string): Promise<void> {
-    try {
-      await fileStorage.deletePath(getRecordingDirectoryUri(fileStorage, id))
-      const attachmentNames = (await listAttachments()).get(id) ?? []
-      await removeValues(id, [...attachmentNames, 'record'])
-    } catch {
-      // The tombstone stays, so the next launch tries again.
-    }
+  async function deleteFilesAndValues(id: string): Promise<void> {
+    await fileStorage.deletePath(getRecordingDirectoryUri(fileStorage, id))
+    const attachmentNames = (await listAttachments()).get(id) ?? []
+    await removeValues(id, [...attachmentNames, 'record'])
+  }
+
+  /** After a failure the tombstone stays, so the next launch tries again. */
+  function purgeRecording(id: string): Promise<void> {
+    return deleteFilesAndValues(id).catch(() => undefined)
   }
 
   return {
@@ -202,7 +203,10 @@ export function createLibrary({
 
     async removeRecording(id) {
       await runExclusively(async () => {
-        await writeValue(id, 'record', TOMBSTONE)
+        // A disk too full for the tombstone must still allow a deletion.
+        await writeValue(id, 'record', TOMBSTONE).catch(() =>
+          deleteFilesAndValues(id)
+        )
         const recordings = Object.values(store.getState().recordings)
         setRecordings(recordings.filter((recording) => recording.id !== id))
       })

@@ -1,3 +1,4 @@
+import { hasLevels } from '@/audio/levels/levelFile'
 import { hasFrames } from '@/audio/pcm'
 import type { Cleaner, StartResult } from '@/features/cleaning/cleaner'
 import type { CoreStores } from '@/features/coreStores'
@@ -31,7 +32,7 @@ export interface RecordingActions {
    * absent, and undoes a cleaning whose file is gone.
    */
   prepareRecording(recordingId: string): Promise<void>
-  /** Repeats the step that failed. Resolves to `null` if that was the analysis. */
+  /** Repeats the step that failed. Resolves to `null` if that is the analysis. */
   retryRecording(recordingId: string): Promise<StartResult | null>
   renameRecording(recordingId: string, title: string): Promise<void>
   /** Stops its jobs, and deletes its files, transcripts and record. */
@@ -51,6 +52,11 @@ export function createRecordingActions(
     return fileStorage.deletePath(getDerivedDirectoryUri(fileStorage, id))
   }
 
+  /** Without its source, a recording's decoded audio is the only copy. */
+  async function assertSourceExists(recording: Recording): Promise<void> {
+    await fileStorage.getFileSize(getSourceUri(fileStorage, recording))
+  }
+
   async function getChangesForMissingFiles(
     recording: Recording
   ): Promise<Partial<Recording>> {
@@ -58,9 +64,16 @@ export function createRecordingActions(
     if (!analysis) return {}
     const original = getPcmFile(fileStorage, recording, 'original')
     if (!(await hasFrames(fileStorage, original))) return UNANALYZED_FIELDS
+    if (!(await hasLevels(fileStorage, original, 'original'))) {
+      await assertSourceExists(recording)
+      return UNANALYZED_FIELDS
+    }
     if (!cleanup) return {}
     const denoised = getPcmFile(fileStorage, recording, cleanup.method)
-    if (await hasFrames(fileStorage, denoised)) return {}
+    const isIntact =
+      (await hasFrames(fileStorage, denoised)) &&
+      (await hasLevels(fileStorage, denoised, 'cleanup'))
+    if (isIntact) return {}
     return { status: getAnalyzedStatus(analysis), cleanup: null, failure: null }
   }
 
@@ -74,6 +87,15 @@ export function createRecordingActions(
     if (library.getRecording(id)?.status === 'imported') {
       await analyzer.analyzeRecording(id)
     }
+  }
+
+  async function deleteStoredData(id: string): Promise<void> {
+    // Deleting these first frees the space that a full disk needs to write.
+    await deleteDerivedFiles(id)
+    if (library.getRecording(id)?.countedAgainstFree) {
+      await premium.countRecordings([id])
+    }
+    await library.removeRecording(id)
   }
 
   async function measureRecording(recordingId: string): Promise<StorageUsage> {
@@ -95,27 +117,28 @@ export function createRecordingActions(
         return null
       }
       await prepareRecording(id)
+      if (!library.getRecording(id)?.analysis) return null
       return cleaner.startCleaning(id, method)
     },
 
     renameRecording: (id, title) =>
       library.updateRecording(id, () => ({ title: title.trim() })),
 
-    deleteRecording: (id) =>
-      jobs.runWithoutJobs(id, async () => {
-        // Deleting these first frees the space that a full disk needs to write.
-        await deleteDerivedFiles(id)
-        if (library.getRecording(id)?.countedAgainstFree) {
-          await premium.countRecordings([id])
-        }
-        await library.removeRecording(id)
-      }),
+    async deleteRecording(id) {
+      try {
+        await jobs.runWithoutJobs(id, () => deleteStoredData(id))
+      } catch (error) {
+        // The recording stays, so its status needs the job that was stopped.
+        analyzer.resumeAnalyses()
+        await cleaner.resumeCleanings()
+        throw error
+      }
+    },
 
     async freeUpSpace(id) {
       const recording = library.getRecording(id)
       if (!recording) return
-      // Rejects when the source is gone: the decoded audio is then the only copy.
-      await fileStorage.getFileSize(getSourceUri(fileStorage, recording))
+      await assertSourceExists(recording)
       if (jobs.hasJobs(id)) throw new Error(`recording ${id} has a running job`)
       await jobs.runWithoutJobs(id, async () => {
         await deleteDerivedFiles(id)
