@@ -173,3 +173,28 @@ for (const [name, options] of Object.entries(READING_SETUPS)) {
     await captureText(page, /\(SRT\)/, `transcript-export-${name}`)
   })
 }
+
+test('the end of a 3-hour transcript', async ({ page }) => {
+  const recordingId = await openSample(page, {
+    title: SAMPLE_TITLES.memo,
+    versions: ['cleaned'],
+  })
+  await expect(getButton(page, 'Copy transcript')).toBeEnabled()
+
+  // No sample is this long, so the stores are set directly.
+  await page.evaluate((id) => {
+    const { library, transcription, player } = window.preview.stores
+    const transcripts = structuredClone(transcription.store.getState()[id])
+    for (const segment of transcripts.cleaned.finished.segments) {
+      segment.startMs += 10_785_000
+      segment.endMs += 10_785_000
+    }
+    transcription.store.setState({ [id]: transcripts })
+    library.store.setState(({ recordings }) => ({
+      recordings: { [id]: { ...recordings[id], durationSec: 10_800 } },
+    }))
+    player.store.setState({ positionSec: 10_790 })
+  }, recordingId)
+
+  await captureText(page, '2:59:49', 'transcript-three-hours')
+})
