@@ -135,5 +135,8 @@ export function createWebAudioOutput(): AudioOutput {
       await new Promise((resolve) => setTimeout(resolve, FADE_DURATION_MS))
       await context.close()
     },
+
+    // A browser has no audio session.
+    releaseSession() {},
   }
 }

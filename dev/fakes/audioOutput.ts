@@ -10,6 +10,7 @@ export interface FakeAudioOutput extends AudioOutput {
   /** `null` while stopped. */
   format: OutputFormat | null
   speed: number
+  isSessionActive: boolean
   queuedBlocks: FakeBlock[]
   playedBlocks: FakeBlock[]
   /** Plays the first queued block to its end. */
@@ -23,12 +24,14 @@ export function createFakeAudioOutput(): FakeAudioOutput {
   const output: FakeAudioOutput = {
     format: null,
     speed: 1,
+    isSessionActive: false,
     queuedBlocks: [],
     playedBlocks: [],
 
     async start(format, onBlockEnded) {
       if (output.format) throw new Error('start was called twice without stop')
       output.format = format
+      output.isSessionActive = true
       notifyBlockEnded = onBlockEnded
     },
     enqueueBlock(channels) {
@@ -55,6 +58,11 @@ export function createFakeAudioOutput(): FakeAudioOutput {
     async stop() {
       output.format = null
       output.queuedBlocks = []
+    },
+    releaseSession() {
+      if (output.format)
+        throw new Error('releaseSession was called before stop')
+      output.isSessionActive = false
     },
     playBlock() {
       const block = output.queuedBlocks.shift()

@@ -24,6 +24,9 @@ export function createAudioOutput(): AudioOutput {
   let graph: OutputGraph | null = null
   let handleBlockEnded: ((blockId: string) => void) | undefined
   let suspension = Promise.resolve()
+  /** From `start` until the silent block of `stop` has ended. */
+  let isRendering = false
+  let isSessionNeeded = false
 
   function getGraph(): OutputGraph {
     if (!graph) throw new Error('the audio output has not been started')
@@ -69,9 +72,22 @@ export function createAudioOutput(): AudioOutput {
     )
   }
 
+  /** iOS refuses to deactivate a session whose engine is running. */
+  function suspendOutput(): void {
+    isRendering = false
+    suspension = suspension
+      .then(async () => {
+        await graph?.context.suspend()
+        if (!isSessionNeeded) await AudioManager.setAudioSessionActivity(false)
+      })
+      // A failure here must not reject every later `start`.
+      .catch(() => undefined)
+  }
+
   return {
     async start(format, onBlockEnded) {
       handleBlockEnded = onBlockEnded
+      isSessionNeeded = true
       await suspension
       if (
         graph &&
@@ -83,6 +99,7 @@ export function createAudioOutput(): AudioOutput {
       graph ??= await openGraph(format)
       graph.source.clearBuffers()
       await graph.context.resume()
+      isRendering = true
       fadeTo(1)
     },
 
@@ -121,8 +138,14 @@ export function createAudioOutput(): AudioOutput {
         )
       )
       handleBlockEnded = (blockId) => {
-        if (blockId === silentBlockId) suspension = context.suspend()
+        if (blockId === silentBlockId) suspendOutput()
       }
+    },
+
+    releaseSession() {
+      if (!isSessionNeeded) return
+      isSessionNeeded = false
+      if (!isRendering) suspendOutput()
     },
   }
 }

@@ -22,4 +22,6 @@ export interface AudioOutput {
   setSpeed(speed: number): void
   /** Fades out within a few milliseconds and discards the queue. */
   stop(): Promise<void>
+  /** Lets the audio of other apps resume. The output must be stopped. */
+  releaseSession(): void
 }

@@ -29,7 +29,7 @@ export interface BlockQueueListener {
   onError(error: unknown): void
 }
 
-/** Keeps the audio output supplied from disk. Only `start` acts while stopped. */
+/** Keeps the audio output supplied from disk. Only `start` and `close` act while stopped. */
 export interface BlockQueue {
   start(source: PlaybackSource, positionSec: number, speed: number): void
   /** Continues at the same position with another version of the same audio. */
@@ -37,6 +37,8 @@ export interface BlockQueue {
   seekTo(positionSec: number): void
   setSpeed(speed: number): void
   stop(): Promise<void>
+  /** Stops, and releases the audio session. */
+  close(): Promise<void>
 }
 
 interface Block {
@@ -162,6 +164,14 @@ export function createBlockQueue(
     void fillQueue(stream)
   }
 
+  async function stopStream(): Promise<void> {
+    if (!activeStream) return
+    activeStream.isOutputStarted = false
+    activeStream.pendingRead = null
+    activeStream = null
+    await runExclusively(() => audioOutput.stop())
+  }
+
   return {
     start(source, positionSec, speed) {
       const stream: Stream = {
@@ -200,12 +210,12 @@ export function createBlockQueue(
       if (activeStream.isOutputStarted) audioOutput.setSpeed(speed)
     },
 
-    async stop() {
-      if (!activeStream) return
-      activeStream.isOutputStarted = false
-      activeStream.pendingRead = null
-      activeStream = null
-      await runExclusively(() => audioOutput.stop())
+    stop: stopStream,
+    async close() {
+      await Promise.all([
+        stopStream(),
+        runExclusively(() => audioOutput.releaseSession()),
+      ])
     },
   }
 }

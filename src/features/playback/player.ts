@@ -123,7 +123,7 @@ export function createPlayer(core: CoreStores): Player {
 
   async function closeRecording(): Promise<void> {
     unsubscribers.splice(0).forEach((unsubscribe) => unsubscribe())
-    const completions = [queue.stop(), savePosition()]
+    const completions = [queue.close(), savePosition()]
     store.setState(CLOSED_PLAYER_STATE)
     await Promise.all(completions)
   }
