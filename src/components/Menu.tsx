@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native'
 import {
+  useEffect,
   useRef,
   type Component,
   type ReactElement,
   type RefObject,
 } from 'react'
-import { Pressable, ScrollView, type View } from 'react-native'
+import { Keyboard, Pressable, ScrollView, type View } from 'react-native'
 import Popover, { PopoverPlacement } from 'react-native-popover-view'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -21,7 +23,7 @@ export interface MenuItem {
   isSelected?: boolean
 }
 
-export interface MenuProps {
+interface MenuProps {
   /** A view with `collapsable={false}`, so that Android can measure it. */
   anchorRef: RefObject<View | null>
   isOpen: boolean
@@ -39,6 +41,15 @@ export function Menu({
   const theme = useTheme()
   const insets = useSafeAreaInsets()
   const isMotionReduced = useReducedMotion()
+  const navigation = useNavigation()
+
+  // A shared file can open the Import sheet over the menu. iOS then dismisses
+  // the menu's modal silently, and the library would refuse every later menu.
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose]
+  )
+
   // iOS cannot present a screen while the menu's modal is up, so the item waits.
   const pressedItem = useRef<MenuItem | null>(null)
 
@@ -51,6 +62,7 @@ export function Menu({
     <Popover
       from={anchorRef as RefObject<Component>}
       isVisible={isOpen}
+      onOpenStart={() => Keyboard.dismiss()}
       onRequestClose={onClose}
       onCloseComplete={runPressedItem}
       placement={[
@@ -60,7 +72,9 @@ export function Menu({
       ]}
       arrowSize={{ width: 0, height: 0 }}
       displayAreaInsets={insets}
-      statusBarTranslucent
+      // The default adds the status bar's height to the anchor's position, which
+      // an edge-to-edge Android window already includes.
+      statusBarTranslucent={false}
       animationConfig={{
         duration: isMotionReduced ? 0 : motion.durationMs / 2,
       }}

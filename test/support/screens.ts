@@ -12,12 +12,15 @@ export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }))
 }
 
-/** Lays out the open menu, which waits for its size, then presses the item. */
-export async function chooseMenuItem(name: string) {
+/** An open menu waits for its size before it shows. */
+export async function layOutMenu() {
+  const [item] = await screen.findAllByRole('menuitem')
   const layout = { x: 0, y: 0, width: 200, height: 100 }
-  fireEvent(await screen.findByRole('menuitem', { name }), 'layout', {
-    nativeEvent: { layout },
-  })
+  fireEvent(item, 'layout', { nativeEvent: { layout } })
+}
+
+export async function chooseMenuItem(name: string) {
+  await layOutMenu()
   fireEvent.press(screen.getByRole('menuitem', { name }))
 }
 

@@ -1,14 +1,15 @@
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { truncateSync } from 'node:fs'
 import { AccessibilityInfo } from 'react-native'
 import { AppError } from '@/services/errors'
 import { createExternalFile } from '../../../dev/node/externalFile'
-import { setFreeUsed } from '../../../test/support/app'
+import { importSpeech, setFreeUsed } from '../../../test/support/app'
 import { readFreeUsed } from '../../../test/support/cleaning'
 import { renderApp } from '../../../test/support/renderApp'
 import {
   findRow,
   launchWithServices,
+  layOutMenu,
   pickFiles,
   pressButton,
 } from '../../../test/support/screens'
@@ -189,6 +190,24 @@ test('a shared file opens the sheet over any screen', async () => {
   )
 
   expect(await screen.findByRole('button', { name: 'Clean' })).toBeOnTheScreen()
+})
+
+test('a shared file closes an open menu', async () => {
+  const { app, services } = await launchWithServices()
+  await importSpeech(app)
+  await renderApp(app)
+  fireEvent(await findRow('Memo'), 'longPress')
+  await layOutMenu()
+
+  act(() =>
+    services.incomingFiles.sendFiles([createExternalFile(writeSpeechFile())])
+  )
+
+  await waitFor(() =>
+    expect(
+      screen.queryAllByRole('menuitem', { includeHiddenElements: true })
+    ).toHaveLength(0)
+  )
 })
 
 test('a file shared before the first render opens the sheet', async () => {

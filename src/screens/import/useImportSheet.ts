@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
+import { Keyboard } from 'react-native'
 import { useStore } from 'zustand'
 import { useAppStores } from '@/features/appStoresContext'
 
@@ -11,6 +12,9 @@ export function useImportSheet(): void {
     ({ items }) => items.length > 0
   )
   useEffect(() => {
-    if (hasItems) navigation.navigate('Import')
+    if (!hasItems) return
+    // An open keyboard would cover the sheet.
+    Keyboard.dismiss()
+    navigation.navigate('Import')
   }, [hasItems, navigation])
 }

@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable } from 'react-native'
+import { Keyboard, Pressable } from 'react-native'
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable'
@@ -47,6 +47,7 @@ export function SwipeToDelete({
       overshootRight={false}
       rightThreshold={spacing.xxxl}
       onSwipeableOpenStartDrag={() => {
+        Keyboard.dismiss()
         setSwipedItemId(itemId)
         if (swipeableRef.current) onSwipe(swipeableRef.current)
       }}
