@@ -51,6 +51,8 @@ export function IconButton({
     >
       {({ pressed }) => (
         <View
+          // Otherwise the pressed opacity reparents the icon in mid-touch.
+          collapsable={false}
           style={[
             styles.centered,
             { width: size, height: size, borderRadius, backgroundColor: fill },

@@ -123,5 +123,6 @@ const useStyles = createStyles((theme) => ({
   },
   pressed: { opacity: PRESSED_OPACITY },
   dot: { width: 8, height: 8, borderRadius: radius.round },
-  label: { flexShrink: 1, fontSize: 15 },
+  // iOS does not scale a line height, and so can shrink the font to 4 points.
+  label: { flexShrink: 1, fontSize: 15, lineHeight: undefined },
 }))

@@ -26,6 +26,8 @@ export function PaywallFrame({
       role="dialog"
       aria-modal
       aria-label={label}
+      // A flattened view would not receive VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={closeScreen}
       style={
         isWide

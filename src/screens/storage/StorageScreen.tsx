@@ -1,33 +1,25 @@
 import { FlashList } from '@shopify/flash-list'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, StyleSheet } from 'react-native'
 import { Divider } from '@/components/Divider'
 import { EmptyState } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
+import { Spinner } from '@/components/Spinner'
 import { useContentPadding } from '@/components/useContentPadding'
 import { useCloseScreen } from '@/navigation/useCloseScreen'
-import { spacing, useTheme } from '@/theme'
 import { StorageRow } from './StorageRow'
 import { StorageTotals } from './StorageTotals'
 import { useStorageUsage } from './useStorageUsage'
 
 export function StorageScreen(): ReactElement {
   const { t } = useTranslation('settings')
-  const theme = useTheme()
   const contentPadding = useContentPadding()
   const storage = useStorageUsage()
   return (
     <Screen>
       <ScreenHeader title={t('storage.title')} onBack={useCloseScreen()} />
-      {storage.status === 'loading' && (
-        <ActivityIndicator
-          aria-label={t('storage.loading')}
-          color={theme.text.muted}
-          style={styles.spinner}
-        />
-      )}
+      {storage.status === 'loading' && <Spinner label={t('storage.loading')} />}
       {storage.status === 'failed' && (
         <EmptyState
           icon="hard-drive"
@@ -62,5 +54,3 @@ export function StorageScreen(): ReactElement {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({ spinner: { marginTop: spacing.xxxl } })
