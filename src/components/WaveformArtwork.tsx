@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 import Svg, { Path } from 'react-native-svg'
+import { BAR_PITCH, BAR_WIDTH, getBarsPath } from './barGeometry'
 
-const BAR_WIDTH = 3
-const BAR_PITCH = 5.5
 const HEIGHT = 96
 
 /** Three spoken phrases, as bar heights in percent. */
@@ -13,17 +12,16 @@ const VOICE_HEIGHTS = [
 const NOISE_HEIGHTS = [44, 52, 46, 40, 50, 56, 42, 48, 38, 54, 45]
 const WIDTH = (VOICE_HEIGHTS.length - 1) * BAR_PITCH + BAR_WIDTH
 
-function getBarsPath(heights: number[]): string {
-  return heights
-    .map((percent, index) => {
-      const height = Math.max((percent / 105) * (HEIGHT - BAR_WIDTH), 0.1)
-      return `M${BAR_WIDTH / 2 + index * BAR_PITCH} ${(HEIGHT - height) / 2}v${height}`
-    })
-    .join('')
+/** Leaves room for the tallest bar of the voice and the noise together. */
+const FULL_HEIGHT_PERCENT = 105
+
+function getArtworkPath(percentages: number[]): string {
+  const heights = percentages.map((percent) => percent / FULL_HEIGHT_PERCENT)
+  return getBarsPath(heights, WIDTH, HEIGHT)
 }
 
-const VOICE_PATH = getBarsPath(VOICE_HEIGHTS)
-const MIXTURE_PATH = getBarsPath(
+const VOICE_PATH = getArtworkPath(VOICE_HEIGHTS)
+const MIXTURE_PATH = getArtworkPath(
   VOICE_HEIGHTS.map((height, index) =>
     Math.hypot(height, NOISE_HEIGHTS[index % NOISE_HEIGHTS.length])
   )

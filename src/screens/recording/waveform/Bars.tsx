@@ -6,8 +6,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated'
 import Svg, { Path } from 'react-native-svg'
+import { BAR_WIDTH, getBarsPath } from '@/components/barGeometry'
 import { motion } from '@/theme'
-import { BAR_WIDTH, getBarsPath } from './barGeometry'
 
 const AnimatedPath = Animated.createAnimatedComponent(Path)
 

@@ -6,13 +6,13 @@ import Animated, {
 } from 'react-native-reanimated'
 import { readWaveform } from '@/audio/levels/waveform'
 import type { RecordingAudio } from '@/audio/recordingAudio'
+import { getBarCount } from '@/components/barGeometry'
 import { useAudioMeasurement } from '@/features/playback/useAudioMeasurement'
 import { usePlayerState } from '@/features/playback/usePlayerState'
 import type { Recording } from '@/features/recordings/recording'
 import type { AudioServices } from '@/services/services'
 import { useTheme } from '@/theme'
 import { Bars } from './Bars'
-import { getBarCount } from './barGeometry'
 
 const UNPLAYED_OPACITY = 0.5
 

@@ -1,5 +1,5 @@
 export const BAR_WIDTH = 3
-const BAR_PITCH = 5.5
+export const BAR_PITCH = 5.5
 
 export function getBarCount(width: number): number {
   return Math.max(Math.floor((width - BAR_WIDTH) / BAR_PITCH) + 1, 2)
