@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, Pressable, View } from 'react-native'
+import { joinLabels } from '@/i18n'
 import { createStyles, spacing, useTheme } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Typography } from './Typography'
@@ -30,9 +31,7 @@ export function ListRow({
   const styles = useStyles()
   const { status, text } = useTheme()
   const destructiveColor = isDestructive ? status.error.text : undefined
-  const accessibilityLabel = [label, description, value]
-    .filter(Boolean)
-    .join(', ')
+  const accessibilityLabel = joinLabels(label, description, value)
   const content = (
     <>
       {icon && <Icon name={icon} color={destructiveColor ?? text.muted} />}

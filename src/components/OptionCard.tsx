@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
+import { joinLabels } from '@/i18n'
 import {
   createStyles,
   PRESSED_OPACITY,
@@ -34,7 +35,7 @@ export function OptionCard({
   return (
     <Pressable
       role="radio"
-      aria-label={[title, description, badge?.label].filter(Boolean).join(', ')}
+      aria-label={joinLabels(title, description, badge?.label)}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}

@@ -44,11 +44,16 @@ function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0')
 }
 
+type OptionalText = string | false | null | undefined
+
 /** Joins the parts that are present, as in "3:10 · Today". */
-export function joinDetails(
-  ...parts: (string | false | null | undefined)[]
-): string {
+export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ')
+}
+
+/** Joins the parts that are present into one label for screen readers. */
+export function joinLabels(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(', ')
 }
 
 export function createFormatters({ language, t }: i18n): Formatters {

@@ -1,3 +1,3 @@
-export { joinDetails, type Formatters } from './formatters'
+export { joinDetails, joinLabels, type Formatters } from './formatters'
 export { useDeviceName, useFormatters } from './hooks'
 export type { Translation } from './translation'

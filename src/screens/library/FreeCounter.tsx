@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Typography } from '@/components/Typography'
-import {
-  FREE_RECORDING_LIMIT,
-  getFreeUsed,
-} from '@/features/premium/entitlement'
-import { useEntitlement } from '@/features/premium/useEntitlement'
+import { useFreeUsage } from '@/components/useFreeUsage'
+import { FREE_RECORDING_LIMIT } from '@/features/premium/entitlement'
 import { usePaywall } from '@/navigation/usePaywall'
 import {
   createStyles,
@@ -26,9 +23,8 @@ export function FreeCounter(): ReactElement {
   const theme = useTheme()
   const { isLandscapePhone } = useLayoutClass()
   const openPaywall = usePaywall()
-  const freeUsed = Math.min(getFreeUsed(useEntitlement()), FREE_RECORDING_LIMIT)
+  const { freeUsed, label } = useFreeUsage()
   const isLimitReached = freeUsed === FREE_RECORDING_LIMIT
-  const label = t('freeUsed', { used: freeUsed, limit: FREE_RECORDING_LIMIT })
 
   return (
     <Pressable

@@ -10,7 +10,7 @@ import { useRecordingStatus } from '@/components/useRecordingStatus'
 import { useAppStores } from '@/features/appStoresContext'
 import type { Recording } from '@/features/recordings/recording'
 import { useRecording } from '@/features/recordings/useRecording'
-import { joinDetails, useFormatters } from '@/i18n'
+import { joinDetails, joinLabels, useFormatters } from '@/i18n'
 import { useOpenRecording } from '@/navigation/useOpenRecording'
 import { createStyles, sizes, spacing } from '@/theme'
 import { SwipeToDelete } from './SwipeToDelete'
@@ -80,14 +80,12 @@ function RowContent({
           <Pressable
             ref={rowRef}
             role="button"
-            aria-label={[
+            aria-label={joinLabels(
               title,
               durationSec > 0 && formatSpokenDuration(durationSec),
               context,
-              status.label,
-            ]
-              .filter(Boolean)
-              .join(', ')}
+              status.label
+            )}
             aria-selected={isSelected}
             accessibilityActions={[
               { name: 'rename', label: renameItem.label },

@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next'
 import { ListGroup } from '@/components/ListGroup'
 import { ListRow } from '@/components/ListRow'
 import { useToast } from '@/components/Toast'
-import {
-  FREE_RECORDING_LIMIT,
-  getFreeUsed,
-} from '@/features/premium/entitlement'
-import { useEntitlement } from '@/features/premium/useEntitlement'
+import { useFreeUsage } from '@/components/useFreeUsage'
+import { useIsPremium } from '@/features/premium/useEntitlement'
 import { usePaywall } from '@/navigation/usePaywall'
 import { StoreNotice } from '@/screens/paywall/StoreNotice'
 import { useStoreRequest } from '@/screens/paywall/useStoreRequest'
 
 export function PremiumSection(): ReactElement {
   const { t } = useTranslation(['settings', 'common'])
-  const entitlement = useEntitlement()
+  const isPremium = useIsPremium()
+  const freeUsage = useFreeUsage()
   const openPaywall = usePaywall()
   const showToast = useToast()
   const { sendRequest, activeKind, outcome } = useStoreRequest()
@@ -26,7 +24,7 @@ export function PremiumSection(): ReactElement {
   return (
     <>
       <ListGroup>
-        {entitlement.premium ? (
+        {isPremium ? (
           <ListRow
             icon="badge-check"
             label={t('premium')}
@@ -36,10 +34,7 @@ export function PremiumSection(): ReactElement {
           <ListRow
             icon="sparkles"
             label={t('common:getPremium')}
-            value={t('common:freeUsed', {
-              used: getFreeUsed(entitlement),
-              limit: FREE_RECORDING_LIMIT,
-            })}
+            value={freeUsage.label}
             onPress={() => void openPaywall('settings')}
           />
         )}
@@ -52,9 +47,7 @@ export function PremiumSection(): ReactElement {
         />
       </ListGroup>
       <StoreNotice
-        outcome={
-          entitlement.premium && outcome === 'not_owned' ? null : outcome
-        }
+        outcome={isPremium && outcome === 'not_owned' ? null : outcome}
       />
     </>
   )
