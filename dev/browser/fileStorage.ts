@@ -73,6 +73,16 @@ export function createBrowserFileStorage(): FileStorage {
 
     getFileSize: async (uri) => (await getBlob(uri)).size,
 
+    async listDirectory(uri) {
+      const names: string[] = []
+      await accessStorage(async () => {
+        const { directory, name } = await getParent(uri)
+        const handle = await directory.getDirectoryHandle(name)
+        for await (const entryName of handle.keys()) names.push(entryName)
+      }).catch(ignoreMissingFile)
+      return names
+    },
+
     async getDirectorySize(uri) {
       const byteCount = await accessStorage(async () => {
         const { directory, name } = await getParent(uri)

@@ -107,6 +107,11 @@ export function createNodeFileStorage(rootDirectory: string): FileStorage {
         await handle.datasync()
       }),
 
+    async listDirectory(uri) {
+      const directory = fileURLToPath(uri)
+      return existsSync(directory) ? readdir(directory) : []
+    },
+
     async getDirectorySize(uri) {
       const directory = fileURLToPath(uri)
       if (!existsSync(directory)) return 0

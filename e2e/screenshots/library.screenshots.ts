@@ -39,7 +39,7 @@ test('badges and allowance', async ({ page }) => {
   await buyPremium(page)
   await captureScreen(page, 'library-premium')
   await page.evaluate(() =>
-    window.preview.stores.library.store.setState({ unreadableCount: 1 })
+    window.preview.stores.library.store.setState({ recoverableIds: ['lost'] })
   )
   await captureScreen(page, 'library-unreadable-record')
 })

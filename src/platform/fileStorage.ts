@@ -26,12 +26,18 @@ export function createFileStorage({
     if (await fileSystem.exists(path)) throw error
   }
 
-  async function sumFileSizes(directory: string): Promise<number> {
+  async function readEntries(
+    directory: string
+  ): Promise<ReactNativeFs.ReadDirResItemT[]> {
     const entries = await fileSystem
       .readDir(directory)
       .catch((error) => rethrowIfPresent(directory, error))
+    return entries ?? []
+  }
+
+  async function sumFileSizes(directory: string): Promise<number> {
     let byteCount = 0
-    for (const entry of entries ?? []) {
+    for (const entry of await readEntries(directory)) {
       byteCount += entry.isDirectory()
         ? await sumFileSizes(entry.path)
         : entry.size
@@ -78,6 +84,8 @@ export function createFileStorage({
       copyFile(sourceUri, destinationUri, options).catch(rethrowNativeError),
     getFileSize: (uri) => fileAccess.getFileSize(uri).catch(rethrowNativeError),
     getFreeBytes: () => fileAccess.getFreeBytes().catch(rethrowNativeError),
+    listDirectory: async (uri) =>
+      (await readEntries(fileUriToPath(uri))).map(({ name }) => name),
     getDirectorySize: (uri) => sumFileSizes(fileUriToPath(uri)),
     async deletePath(uri) {
       const path = fileUriToPath(uri)

@@ -23,6 +23,8 @@ export interface FileStorage {
     options: TaskOptions
   ): Promise<void>
   getFileSize(uri: string): Promise<number>
+  /** Returns the names of a directory's entries; none when it is absent. */
+  listDirectory(uri: string): Promise<string[]>
   /** Sums the files below `uri`; 0 when the directory is absent. */
   getDirectorySize(uri: string): Promise<number>
   /** Deletes a file or a directory tree; resolves when it is absent. */

@@ -1,3 +1,5 @@
+export const SOURCE_FILE_STEM = 'source'
+
 /** Two to four characters with a letter, so that "Notes 2027.01" keeps its end. */
 const EXTENSION_PATTERN = /\.(?=\d*[a-z])[a-z\d]{2,4}$/i
 
@@ -8,5 +10,6 @@ export function getTitleFromFileName(name: string | null): string {
 
 /** Keeps only the extension, which some system decoders use as a hint. */
 export function getSourceFileName(name: string | null): string {
-  return `source${EXTENSION_PATTERN.exec(name ?? '')?.[0].toLowerCase() ?? ''}`
+  const extension = EXTENSION_PATTERN.exec(name ?? '')?.[0] ?? ''
+  return `${SOURCE_FILE_STEM}${extension.toLowerCase()}`
 }

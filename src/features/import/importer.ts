@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { probeAudioFile } from '@/audio/probeAudioFile'
 import type { CoreStores } from '@/features/coreStores'
-import type { Recording } from '@/features/recordings/recording'
+import { createRecording } from '@/features/recordings/recording'
 import { getSourceUri } from '@/features/recordings/recordingFiles'
 import { assertFreeSpace } from '@/features/storage/freeSpace'
 import type { AudioMetadata } from '@/services/audioCodecs'
@@ -11,6 +11,7 @@ import { hasErrorCode, toFailure, type Failure } from '@/services/errors'
 import type { ExternalFile } from '@/services/system'
 import { estimatePcmBytes, type Analyzer } from './analyzer'
 import { getSourceFileName, getTitleFromFileName } from './fileNames'
+import { recoverRecordings } from './recoverRecordings'
 
 /** One file of the Import sheet. While copying, it has a `copy` job. */
 export interface ImportItem {
@@ -33,12 +34,12 @@ export interface Importer {
    * returns to `items`, so that no rejection goes unseen.
    */
   clearItems(): void
+  /** Returns the library's `recoverableIds` to it, untitled and not cleaned. */
+  recoverRecordings(): Promise<void>
 }
 
-export function createImporter(
-  { services, library, jobs }: CoreStores,
-  analyzer: Analyzer
-): Importer {
+export function createImporter(core: CoreStores, analyzer: Analyzer): Importer {
+  const { services, library, jobs } = core
   const { fileStorage } = services
   const store = createStore<{ items: ImportItem[] }>(() => ({ items: [] }))
 
@@ -77,27 +78,16 @@ export function createImporter(
     const pcmBytes = metadata ? estimatePcmBytes(metadata) : 0
     await assertFreeSpace(fileStorage, declaredBytes + pcmBytes, declaredBytes)
 
-    await library.addRecording(id, async (): Promise<Recording> => {
+    await library.addRecording(id, async () => {
       const sourceFileName = getSourceFileName(file.name)
       const sourceUri = getSourceUri(fileStorage, { id, sourceFileName })
       await fileStorage.copyFile(file.uri, sourceUri, options)
       throwIfCancelled(options.signal)
-      return {
-        id,
-        title,
-        importedAt: new Date().toISOString(),
-        sourceFileName,
-        sourceBytes: await fileStorage.getFileSize(sourceUri),
-        durationSec: metadata?.durationSec ?? 0,
-        sampleRate: metadata?.sampleRate ?? 0,
-        channels: metadata?.channelCount ?? 0,
-        status: 'imported',
-        countedAgainstFree: false,
-        analysis: null,
-        cleanup: null,
-        cleaningRequest: null,
-        failure: null,
-      }
+      const sourceBytes = await fileStorage.getFileSize(sourceUri)
+      return createRecording(
+        { id, title, sourceFileName, sourceBytes },
+        metadata
+      )
     })
   }
 
@@ -132,5 +122,6 @@ export function createImporter(
     importFiles: (files) => Promise.all(files.map(importFile)),
     cancelCopy: (recordingId) => jobs.cancelJobs(recordingId, 'copy'),
     clearItems: () => store.setState({ items: [] }),
+    recoverRecordings: () => recoverRecordings(core, analyzer),
   }
 }

@@ -1,29 +1,22 @@
 import pLimit from 'p-limit'
-import { z } from 'zod'
+import type { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import { parseValue, serializeValue } from '@/features/storage/storedValue'
+import { readValue, serializeValue } from '@/features/storage/storedValue'
 import type { Services } from '@/services/services'
-import { recordingSchema, type Recording } from './recording'
+import { readRecords, TOMBSTONE } from './readRecords'
+import type { Recording } from './recording'
 import { getRecordingDirectoryUri } from './recordingFiles'
+import { getKey, parseKeys, RECORD_NAME } from './recordKeys'
 import { canTransition } from './statusTransitions'
-
-const RECORD_KEY_PATTERN = /^recording\/([^/]+)\/record$/
-
-/** Replaces a record while its files are incomplete or being deleted. */
-const TOMBSTONE = 'tombstone'
-
-const recordSchema = z.union([recordingSchema, z.literal(TOMBSTONE)])
-
-function getKey(recordingId: string, name: string): string {
-  return `recording/${recordingId}/${name}`
-}
 
 export interface LibraryState {
   recordings: Record<string, Recording>
   /** Newest first. */
   recordingIds: string[]
-  /** Records that are corrupt or of a newer format. They are left untouched. */
-  unreadableCount: number
+  /** Recordings whose record is corrupt or lost. Their files are untouched. */
+  recoverableIds: string[]
+  /** Records of a newer format. They and their files are untouched. */
+  newerFormatCount: number
 }
 
 /**
@@ -40,6 +33,8 @@ export interface Library {
     recordingId: string,
     createFiles: () => Promise<Recording>
   ): Promise<void>
+  /** Replaces a corrupt or lost record. Does nothing to any other. */
+  restoreRecording(recording: Recording): Promise<void>
   /** Does nothing when the recording has been deleted. */
   updateRecording(
     recordingId: string,
@@ -74,14 +69,15 @@ export interface Library {
   listAttachments(): Promise<Map<string, string[]>>
 }
 
-export function createLibrary({
-  keyValueStorage,
-  fileStorage,
-}: Pick<Services, 'keyValueStorage' | 'fileStorage'>): Library {
+export function createLibrary(
+  services: Pick<Services, 'keyValueStorage' | 'fileStorage'>
+): Library {
+  const { keyValueStorage, fileStorage } = services
   const store = createStore<LibraryState>(() => ({
     recordings: {},
     recordingIds: [],
-    unreadableCount: 0,
+    recoverableIds: [],
+    newerFormatCount: 0,
   }))
   const runExclusively = pLimit(1)
 
@@ -102,7 +98,12 @@ export function createLibrary({
   }
 
   function writeRecord(recording: Recording): Promise<void> {
-    return writeValue(recording.id, 'record', recording)
+    return writeValue(recording.id, RECORD_NAME, recording)
+  }
+
+  async function insertRecording(recording: Recording): Promise<void> {
+    await writeRecord(recording)
+    setRecordings([...Object.values(store.getState().recordings), recording])
   }
 
   function changeRecording(
@@ -130,9 +131,8 @@ export function createLibrary({
 
   async function listAttachments(): Promise<Map<string, string[]>> {
     const namesById = new Map<string, string[]>()
-    for (const key of await keyValueStorage.getAllKeys()) {
-      const [, id, name] = /^recording\/([^/]+)\/(.+)$/.exec(key) ?? []
-      if (!id || name === 'record') continue
+    for (const { id, name } of parseKeys(await keyValueStorage.getAllKeys())) {
+      if (name === RECORD_NAME) continue
       if (!namesById.has(id)) namesById.set(id, [])
       namesById.get(id)?.push(name)
     }
@@ -146,7 +146,7 @@ export function createLibrary({
   async function deleteFilesAndValues(id: string): Promise<void> {
     await fileStorage.deletePath(getRecordingDirectoryUri(fileStorage, id))
     const attachmentNames = (await listAttachments()).get(id) ?? []
-    await removeValues(id, [...attachmentNames, 'record'])
+    await removeValues(id, [...attachmentNames, RECORD_NAME])
   }
 
   /** After a failure the tombstone stays, so the next launch tries again. */
@@ -159,39 +159,34 @@ export function createLibrary({
     getRecording,
     listAttachments,
 
-    async load() {
-      const ids = (await keyValueStorage.getAllKeys()).flatMap(
-        (key) => RECORD_KEY_PATTERN.exec(key)?.[1] ?? []
-      )
-      const values = await keyValueStorage.getMany(
-        ids.map((id) => getKey(id, 'record'))
-      )
-      const recordings: Recording[] = []
-      let unreadableCount = 0
-      for (const id of ids) {
-        const parsed = parseValue(values[getKey(id, 'record')], recordSchema)
-        if (parsed.status !== 'valid') unreadableCount += 1
-        else if (parsed.value === TOMBSTONE) await purgeRecording(id)
-        else recordings.push(parsed.value)
-      }
-      setRecordings(recordings)
-      store.setState({ unreadableCount })
-    },
+    load: () =>
+      runExclusively(async () => {
+        const { recordings, tombstoneIds, ...unreadable } =
+          await readRecords(services)
+        for (const id of tombstoneIds) await purgeRecording(id)
+        setRecordings(recordings)
+        store.setState(unreadable)
+      }),
 
     async addRecording(id, createFiles) {
-      await writeValue(id, 'record', TOMBSTONE)
+      await writeValue(id, RECORD_NAME, TOMBSTONE)
       try {
-        const recording = await createFiles()
-        await writeRecord(recording)
-        setRecordings([
-          ...Object.values(store.getState().recordings),
-          recording,
-        ])
+        await insertRecording(await createFiles())
       } catch (error) {
         await purgeRecording(id)
         throw error
       }
     },
+
+    restoreRecording: (recording) =>
+      runExclusively(async () => {
+        const { recoverableIds } = store.getState()
+        if (!recoverableIds.includes(recording.id)) return
+        await insertRecording(recording)
+        store.setState({
+          recoverableIds: recoverableIds.filter((id) => id !== recording.id),
+        })
+      }),
 
     updateRecording: (id, getChanges) =>
       changeRecording(id, getChanges, writeRecord),
@@ -204,7 +199,7 @@ export function createLibrary({
     async removeRecording(id) {
       await runExclusively(async () => {
         // A disk too full for the tombstone must still allow a deletion.
-        await writeValue(id, 'record', TOMBSTONE).catch(() =>
+        await writeValue(id, RECORD_NAME, TOMBSTONE).catch(() =>
           deleteFilesAndValues(id)
         )
         const recordings = Object.values(store.getState().recordings)
@@ -213,14 +208,8 @@ export function createLibrary({
       await purgeRecording(id)
     },
 
-    async readAttachment(id, name, schema) {
-      const key = getKey(id, name)
-      const parsed = parseValue(await keyValueStorage.getItem(key), schema)
-      if (parsed.status === 'newer') {
-        throw new Error(`key "${key}" has a newer formatVersion`)
-      }
-      return parsed.status === 'valid' ? parsed.value : null
-    },
+    readAttachment: (id, name, schema) =>
+      readValue(keyValueStorage, getKey(id, name), schema),
 
     writeAttachment: (id, name, value) =>
       runExclusively(async () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { DENOISE_METHODS, STRENGTHS } from '@/audio/cleanupSettings'
+import type { AudioMetadata } from '@/services/audioCodecs'
 import { ERROR_CODES } from '@/services/errors'
 
 export const RECORDING_STATUSES = [
@@ -64,3 +65,23 @@ export const recordingSchema = z.object({
 export type Analysis = z.infer<typeof analysisSchema>
 export type Cleanup = z.infer<typeof cleanupSchema>
 export type Recording = z.infer<typeof recordingSchema>
+
+/** Returns the record of a source that is stored but not yet analyzed. */
+export function createRecording(
+  source: Pick<Recording, 'id' | 'title' | 'sourceFileName' | 'sourceBytes'>,
+  metadata: AudioMetadata | null = null
+): Recording {
+  return {
+    ...source,
+    importedAt: new Date().toISOString(),
+    durationSec: metadata?.durationSec ?? 0,
+    sampleRate: metadata?.sampleRate ?? 0,
+    channels: metadata?.channelCount ?? 0,
+    status: 'imported',
+    countedAgainstFree: false,
+    analysis: null,
+    cleanup: null,
+    cleaningRequest: null,
+    failure: null,
+  }
+}

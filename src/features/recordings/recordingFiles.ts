@@ -3,11 +3,23 @@ import type { MeasuredPcmFile, RecordingAudio } from '@/audio/recordingAudio'
 import type { FileStorage } from '@/services/fileStorage'
 import type { Recording } from './recording'
 
+const RECORDINGS_PATH = 'recordings'
+
+/** Returns the ids that have a directory, leaving out files such as .DS_Store. */
+export async function listRecordingDirectories(
+  fileStorage: FileStorage
+): Promise<string[]> {
+  const names = await fileStorage.listDirectory(
+    fileStorage.getDataUri(RECORDINGS_PATH)
+  )
+  return names.filter((name) => !name.startsWith('.'))
+}
+
 export function getRecordingDirectoryUri(
   fileStorage: FileStorage,
   recordingId: string
 ): string {
-  return fileStorage.getDataUri(`recordings/${recordingId}`)
+  return fileStorage.getDataUri(`${RECORDINGS_PATH}/${recordingId}`)
 }
 
 export function getSourceUri(

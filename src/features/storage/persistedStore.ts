@@ -2,7 +2,7 @@ import pLimit from 'p-limit'
 import type { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { KeyValueStorage } from '@/services/keyValueStorage'
-import { parseValue, serializeValue } from './storedValue'
+import { readValue, serializeValue } from './storedValue'
 
 export interface PersistedStore<State> {
   store: StoreApi<State>
@@ -36,11 +36,8 @@ export function createPersistedStore<State extends object>(
     store,
 
     async load() {
-      const parsed = parseValue(await storage.getItem(key), schema)
-      if (parsed.status === 'newer') {
-        throw new Error(`key "${key}" has a newer formatVersion`)
-      }
-      if (parsed.status === 'valid') store.setState(parsed.value)
+      const storedState = await readValue(storage, key, schema)
+      if (storedState) store.setState(storedState)
       isLoaded = true
     },
 

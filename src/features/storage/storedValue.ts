@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import type { KeyValueStorage } from '@/services/keyValueStorage'
 
 /** The version of every stored JSON value and of the files they describe. */
 export const FORMAT_VERSION = 1
@@ -24,4 +25,17 @@ export function parseValue<Value>(
   } catch {
     return { status: 'corrupt' }
   }
+}
+
+/** Resolves to `null` when the value is absent or corrupt; rejects when it is newer. */
+export async function readValue<Value>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: z.ZodType<Value>
+): Promise<Value | null> {
+  const parsed = parseValue(await storage.getItem(key), schema)
+  if (parsed.status === 'newer') {
+    throw new Error(`key "${key}" has a newer formatVersion`)
+  }
+  return parsed.status === 'valid' ? parsed.value : null
 }

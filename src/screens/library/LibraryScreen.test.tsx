@@ -196,6 +196,18 @@ describe('unreadable data', () => {
     expect(await findRow('Memo')).toBeOnTheScreen()
   })
 
+  test('Recover lists a recording whose record was lost', async () => {
+    const { app, services } = await launchWithServices()
+    await importSpeech(app)
+    services.keyValueStorage.values.clear()
+    await renderApp(await relaunchApp(app))
+
+    await pressButton('Recover')
+
+    expect(await findRow('Untitled recording')).toBeOnTheScreen()
+    expect(screen.queryByText(/couldn’t be opened/)).toBeNull()
+  })
+
   test('a corrupt record is reported beside the others', async () => {
     const { app, services } = await launchWithServices()
     await importSpeech(app)

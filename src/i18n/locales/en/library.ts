@@ -32,7 +32,12 @@ export const library = {
   unreadableRecords: {
     title_one: '{{count}} recording couldn’t be opened',
     title_other: '{{count}} recordings couldn’t be opened',
-    message: 'Nothing was deleted. An update may fix it.',
+    message: 'Nothing was deleted. Update Stillvoice and try again.',
+    recoverMessage:
+      'Nothing was deleted. Recover brings back the original audio, without its title or cleanup.',
+    recoverFailed:
+      'Recovery didn’t finish. Free up some storage and try again.',
+    recover: 'Recover',
   },
   rename: {
     title: 'Rename recording',

@@ -35,7 +35,12 @@ export const library: Translation<typeof english> = {
   unreadableRecords: {
     title_one: '{{count}} enregistrement n’a pas pu être ouvert',
     title_other: '{{count}} enregistrements n’ont pas pu être ouverts',
-    message: 'Rien n’a été supprimé. Une mise à jour de Stillvoice peut aider.',
+    message: 'Rien n’a été supprimé. Mettez Stillvoice à jour, puis réessayez.',
+    recoverMessage:
+      'Rien n’a été supprimé. Vous pouvez récupérer l’audio d’origine, sans son titre ni son nettoyage.',
+    recoverFailed:
+      'La récupération n’a pas abouti. Libérez de l’espace, puis réessayez.',
+    recover: 'Récupérer',
   },
   rename: {
     title: 'Renommer l’enregistrement',
