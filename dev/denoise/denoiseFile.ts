@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto'
 import { copyFile, rename, rm } from 'node:fs/promises'
+import { dirname, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import type { DenoiseMethod } from '@/audio/cleanupSettings'
 import type { AppStores } from '@/features/appStores'
@@ -60,7 +62,7 @@ async function exportRecording(
   outputPath: string,
   options: DenoiseOptions
 ): Promise<void> {
-  const partialPath = `${outputPath}.partial`
+  const partialPath = join(dirname(outputPath), `.${randomUUID()}.partial`)
   services.shareSheet.shareFile = async ({ uri }) => {
     await copyFile(fileURLToPath(uri), partialPath)
     await rename(partialPath, outputPath)
