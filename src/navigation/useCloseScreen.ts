@@ -8,13 +8,25 @@ import { useCallback } from 'react'
 export function useCloseScreen(): () => void {
   const navigation = useNavigation()
   const { key } = useRoute()
-  return useCallback(() => {
-    const state = navigation.getState()
-    if (!state?.routes.some((route) => route.key === key)) return
-    navigation.dispatch({
-      ...StackActions.pop(),
-      source: key,
-      target: state.key,
-    })
-  }, [navigation, key])
+  return useCallback(
+    function closeScreen() {
+      const state = navigation.getState()
+      if (!state?.routes.some((route) => route.key === key)) return
+
+      // iOS cannot remove a modal from beneath another, so a covered one waits.
+      if (state.routes[state.index].key !== key) {
+        const unsubscribe = navigation.addListener('focus', () => {
+          unsubscribe()
+          closeScreen()
+        })
+        return
+      }
+      navigation.dispatch({
+        ...StackActions.pop(),
+        source: key,
+        target: state.key,
+      })
+    },
+    [navigation, key]
+  )
 }
