@@ -45,7 +45,10 @@ test('Cancel keeps the recording', async () => {
 })
 
 test('a failed deletion is shown', async () => {
-  failWrites(await renderLibrary())
+  const services = await renderLibrary()
+  failWrites(services)
+  services.fileStorage.deletePath = () =>
+    Promise.reject(new Error('deletePath failed'))
 
   await runRowAction('Memo', 'delete')
   await pressButton('Delete')
