@@ -2,6 +2,7 @@ import pLimit from 'p-limit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { DenoiseMethod, Strength } from '@/audio/cleanupSettings'
 import type { CoreStores } from '@/features/coreStores'
+import { runWithCrashLimit } from '@/features/jobs/crashLimit'
 import type { JobContext } from '@/features/jobs/jobRunner'
 import type { Cleanup, Recording } from '@/features/recordings/recording'
 import { getAnalyzedStatus } from '@/features/recordings/statusTransitions'
@@ -84,10 +85,12 @@ export function createCleaner(core: CoreStores): Cleaner {
     if (isBlockedByLimit(recording, [], premium.store.getState())) {
       throw new AppError('premium_required', 'freeUsed has reached the limit')
     }
-    const cleanup = await denoiseRecording(core, recording, method, {
-      ...context,
-      onTiming: (timing) => publishTiming(id, timing),
-    })
+    const cleanup = await runWithCrashLimit(core, id, 'cleaning', () =>
+      denoiseRecording(core, recording, method, {
+        ...context,
+        onTiming: (timing) => publishTiming(id, timing),
+      })
+    )
     throwIfCancelled(context.signal)
     await library.updateRecording(id, (current) => ({
       status: 'cleaned',

@@ -3,6 +3,7 @@ import { measureNoise } from '@/audio/levels/noiseAnalysis'
 import { getBytesPerFrame } from '@/audio/pcm'
 import { probeAudioFile } from '@/audio/probeAudioFile'
 import type { CoreStores } from '@/features/coreStores'
+import { runWithCrashLimit } from '@/features/jobs/crashLimit'
 import type { Recording } from '@/features/recordings/recording'
 import {
   getDerivedDirectoryUri,
@@ -30,11 +31,8 @@ export function estimatePcmBytes(metadata: AudioMetadata): number {
   return frameCount * getBytesPerFrame(metadata)
 }
 
-export function createAnalyzer({
-  services,
-  library,
-  jobs,
-}: CoreStores): Analyzer {
+export function createAnalyzer(core: CoreStores): Analyzer {
+  const { services, library, jobs } = core
   const { fileStorage } = services
 
   async function decodeAndMeasure(
@@ -77,7 +75,9 @@ export function createAnalyzer({
         status: 'analyzing',
         failure: null,
       }))
-      const changes = await decodeAndMeasure(recording, options)
+      const changes = await runWithCrashLimit(core, id, 'analysis', () =>
+        decodeAndMeasure(recording, options)
+      )
       await library.updateRecording(id, () => changes)
     } catch (error) {
       if (options.signal.aborted) return
