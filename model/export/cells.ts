@@ -5,15 +5,6 @@ export function addCellsInput(graph: GraphBuilder): Value {
   return graph.addInput('cells', 'float32', ['channels', 'cells', 'cellFrames'])
 }
 
-export function addReduction(
-  graph: GraphBuilder,
-  operator: 'ReduceSum' | 'ReduceMean' | 'ReduceMax' | 'ReduceMin',
-  value: Value,
-  axis: number
-): Value {
-  return graph.addNode(operator, [value, graph.addIntegers([axis])])
-}
-
 /**
  * Multiplies `cells` by a gain that moves linearly between `boundaryGains`,
  * which is [channel or 1, cell + 1, 1].

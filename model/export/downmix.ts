@@ -1,11 +1,7 @@
 import { POLARITY_CONTEXT_CELL_COUNT } from '@/audio/resampling/downmix'
 import { GraphBuilder, type Value } from '../onnx/graphBuilder'
-import {
-  addCellsInput,
-  addGainRamp,
-  addRangeOutput,
-  addReduction,
-} from './cells'
+import { addReduction } from '../pcm/nodes'
+import { addCellsInput, addGainRamp, addRangeOutput } from './cells'
 
 /** Unrelated channels stay far above this correlation, so their sign is steady. */
 const INVERSION_CORRELATION = -0.5

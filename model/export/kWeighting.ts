@@ -1,7 +1,7 @@
 import { FILTER_MEMORY_CELL_COUNT } from '@/audio/export/loudness/constants'
 import { FILTER_STATE_COUNT } from '@/audio/export/loudness/kWeighting'
 import type { GraphBuilder, Shape, Value } from '../onnx/graphBuilder'
-import { addReduction } from './cells'
+import { addReduction } from '../pcm/nodes'
 
 /** ITU-R BS.1770: loudness in LUFS is the K-weighted power in dB plus this. */
 export const LOUDNESS_OFFSET_DB = -0.691

@@ -8,7 +8,8 @@ import {
   TRAILING_CELL_COUNT,
 } from '@/audio/export/loudness/constants'
 import { GraphBuilder, type Value } from '../onnx/graphBuilder'
-import { addCellsInput, addReduction } from './cells'
+import { addReduction } from '../pcm/nodes'
+import { addCellsInput } from './cells'
 import {
   addCellPowers,
   getWeightedPower,

@@ -1,5 +1,5 @@
 import type { GraphBuilder, Value } from '../onnx/graphBuilder'
-import { addReduction } from './cells'
+import { addReduction } from '../pcm/nodes'
 
 const PHASE_COUNT = 4
 const TAP_COUNT = 16

@@ -1,6 +1,6 @@
 import type { SampleFormat } from '@/services/audioCodecs'
 import type { GraphBuilder, Value } from '../onnx/graphBuilder'
-import { convertToFloat, maskAbove, weightColumns } from './nodes'
+import { addReduction, convertToFloat, maskAbove, weightColumns } from './nodes'
 
 // The axes of the windows inside a graph.
 const CHANNEL_AXIS = 0
@@ -9,15 +9,6 @@ const FRAME_AXIS = 2
 
 /** A channel 20 dB below a window's loudest one does not dilute its mean. */
 const MIN_LIVE_POWER_RATIO = 0.01
-
-function reduce(
-  builder: GraphBuilder,
-  operator: 'ReduceSum' | 'ReduceMax',
-  value: Value,
-  axis: number
-): Value {
-  return builder.addNode(operator, [value, builder.addIntegers([axis])])
-}
 
 /** Equals a ReduceMean over `FRAME_AXIS`, with a vectorized kernel. */
 function averageFrames(builder: GraphBuilder, windows: Value): Value {
@@ -32,10 +23,10 @@ function averageOverMask(
   axis: number
 ): Value {
   const count = builder.addNode('Max', [
-    reduce(builder, 'ReduceSum', mask, axis),
+    addReduction(builder, 'ReduceSum', mask, axis),
     builder.addScalar(1),
   ])
-  const sum = reduce(builder, 'ReduceSum', value, axis)
+  const sum = addReduction(builder, 'ReduceSum', value, axis)
   return builder.addNode('Div', [sum, count])
 }
 
@@ -81,7 +72,7 @@ function averageProduct(
 function addLevelsOutput(builder: GraphBuilder, columns: Value[]): void {
   const [originalPowers] = columns
   const threshold = builder.addNode('Mul', [
-    reduce(builder, 'ReduceMax', originalPowers, CHANNEL_AXIS),
+    addReduction(builder, 'ReduceMax', originalPowers, CHANNEL_AXIS),
     builder.addScalar(MIN_LIVE_POWER_RATIO),
   ])
   const liveMask = maskAbove(builder, originalPowers, threshold)

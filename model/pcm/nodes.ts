@@ -15,6 +15,15 @@ export function clip(
   return builder.addNode('Clip', [value, ...bounds])
 }
 
+export function addReduction(
+  builder: GraphBuilder,
+  operator: 'ReduceSum' | 'ReduceMean' | 'ReduceMax' | 'ReduceMin',
+  value: Value,
+  axis: number
+): Value {
+  return builder.addNode(operator, [value, builder.addIntegers([axis])])
+}
+
 /** Returns 1 where `value` exceeds `threshold`, and 0 elsewhere. */
 export function maskAbove(
   builder: GraphBuilder,

@@ -4,7 +4,7 @@ import { AppError } from '@/services/errors'
 import type { InferenceRuntime } from '@/services/inferenceRuntime'
 import type { AudioServices } from '@/services/services'
 import { identifyAudioSource } from './audioSource'
-import { getBlockFrameCount, writeLevels } from './levels/levelFile'
+import { getLevelBlockFrameCount, writeLevels } from './levels/levelFile'
 import {
   assertSupportedDuration,
   assertSupportedFormat,
@@ -61,7 +61,7 @@ async function writeStream(
   const SampleArray =
     format.sampleFormat === 'int16' ? Int16Array : Float32Array
   const buffer = new SampleArray(
-    getBlockFrameCount(format) * format.channelCount
+    getLevelBlockFrameCount(format) * format.channelCount
   )
 
   let block: PcmSamples

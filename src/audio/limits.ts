@@ -2,8 +2,8 @@ import type { PcmFormat } from '@/services/audioCodecs'
 import { AppError } from '@/services/errors'
 
 export const MAX_DURATION_SEC = 10_800
-export const MIN_SAMPLE_RATE = 8000
-export const MAX_SAMPLE_RATE = 96_000
+const MIN_SAMPLE_RATE = 8000
+const MAX_SAMPLE_RATE = 96_000
 export const MAX_CHANNEL_COUNT = 8
 
 export function assertSupportedFormat({

@@ -1,5 +1,8 @@
 import { createAppStores, type AppStores } from '@/features/appStores'
-import { createFakeAppLifecycle } from '../../dev/fakes/system'
+import {
+  createFakeAppLifecycle,
+  type FakeAppLifecycle,
+} from '../../dev/fakes/system'
 import {
   createTestServices,
   getRecording,
@@ -41,7 +44,7 @@ async function launchUntilCrash(
 /** Crashes a job three times, calling `beforeExit` each time, and relaunches. */
 async function crashRepeatedly(
   kind: string,
-  beforeExit = (_appLifecycle) => {}
+  beforeExit?: (appLifecycle: FakeAppLifecycle) => void
 ) {
   const services = createTestServices()
   const firstApp = await launchApp(services)
@@ -52,7 +55,8 @@ async function crashRepeatedly(
     undefined,
     undefined,
   ]) {
-    beforeExit(await launchUntilCrash(services, startJob))
+    const appLifecycle = await launchUntilCrash(services, startJob)
+    beforeExit?.(appLifecycle)
     jest.clearAllTimers()
   }
   const app = await launchApp(services)

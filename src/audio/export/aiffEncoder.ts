@@ -28,7 +28,7 @@ function encodeExtendedFloat(value: number): number[] {
   ]
 }
 
-export function encodeAiffHeader(format: StreamFormat): Uint8Array {
+function encodeAiffHeader(format: StreamFormat): Uint8Array {
   const common = [
     ...encodeField(format.channelCount, 2),
     ...encodeField(format.frameCount, 4),

@@ -3,7 +3,7 @@ import type { AudioServices } from '@/services/services'
 import { splitFrames } from '../framing'
 import { readPcmFrames, type FrameRange } from '../pcm'
 import type { MeasuredPcmFile } from '../recordingAudio'
-import { getBlockFrameCount, writeLevels } from './levelFile'
+import { getLevelBlockFrameCount, writeLevels } from './levelFile'
 
 /** Writes the rows of `chunk`, which starts on a window boundary. */
 export async function writeCleanupLevels(
@@ -14,7 +14,7 @@ export async function writeCleanupLevels(
   denoisedSamples: PcmSamples
 ): Promise<void> {
   const { format } = original
-  const blocks = splitFrames(chunk.frameCount, getBlockFrameCount(format))
+  const blocks = splitFrames(chunk.frameCount, getLevelBlockFrameCount(format))
   for (const { startFrame: offset, frameCount } of blocks) {
     const range = { startFrame: chunk.startFrame + offset, frameCount }
     await writeLevels(services, denoised, range.startFrame, {

@@ -20,7 +20,7 @@ const COLUMN_COUNTS = { original: 1, cleanup: 3 }
 export type LevelKind = keyof typeof COLUMN_COUNTS
 
 /** Returns the frames that one graph run measures: whole windows, few megabytes. */
-export function getBlockFrameCount(format: PcmFormat): number {
+export function getLevelBlockFrameCount(format: PcmFormat): number {
   const windowFrameCount = getWindowFrameCount(format.sampleRate)
   const windowSampleCount = windowFrameCount * format.channelCount
   return Math.floor(MAX_BLOCK_SAMPLES / windowSampleCount) * windowFrameCount

@@ -3,7 +3,7 @@ import { DENOISE_METHODS, STRENGTHS } from '@/audio/cleanupSettings'
 import type { AudioMetadata } from '@/services/audioCodecs'
 import { ERROR_CODES } from '@/services/errors'
 
-export const RECORDING_STATUSES = [
+const RECORDING_STATUSES = [
   'imported',
   'analyzing',
   'clean_already',

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import type { KeyValueStorage } from '@/services/keyValueStorage'
 
 /** The version of every stored JSON value and of the files they describe. */
-export const FORMAT_VERSION = 1
+const FORMAT_VERSION = 1
 
 const envelopeSchema = z.object({ formatVersion: z.int(), value: z.unknown() })
 
