@@ -6,7 +6,7 @@ import type { PcmSamples } from '@/services/audioCodecs'
 import type { InferenceRuntime } from '@/services/inferenceRuntime'
 import { splitFrames } from '../framing'
 import type { DenoisedRange } from './denoiseRange'
-import { computeSpeechLossDb } from './speechLoss'
+import { computeSpeechLossDb } from '../levels/speechLoss'
 
 /** Close voices lose under 1 dB, distant ones 2.5 to 7 dB. */
 const BLEND_START_LOSS_DB = 2
