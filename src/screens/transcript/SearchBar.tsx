@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { IconButton } from '@/components/IconButton'
 import { SearchField } from '@/components/SearchField'
+import { useAndroidBack } from '@/navigation/useAndroidBack'
 import { spacing } from '@/theme'
 import { StepperRow } from './StepperRow'
 import type { TranscriptSearch } from './useTranscriptSearch'
@@ -14,6 +15,7 @@ export function SearchBar({
 }): ReactElement {
   const { t } = useTranslation('transcript')
   const { query, result, matchIndex } = search
+  useAndroidBack(search.closeSearch)
 
   function getStatus(): string {
     if (!result || result.matchLength === 0) return ''

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { BackHandler, Platform } from 'react-native'
 import type { TranscriptVersion } from '@/features/transcription/transcript'
 import { importAndClean } from '../../../test/support/app'
+import { addCleanup } from '../../../test/support/cleanups'
 import { pressRadio } from '../../../test/support/recordingScreen'
 import { pressButton } from '../../../test/support/screens'
 import {
@@ -146,6 +148,19 @@ test('search ignores accents, and stepping wraps around', async () => {
   await pressButton('Previous match')
 
   expect(screen.getByText('2 of 2')).toBeOnTheScreen()
+})
+
+test("Android's Back closes the search instead of the recording", async () => {
+  await openTranscripts(['cleaned'])
+  const platform = jest.replaceProperty(Platform, 'OS', 'android')
+  addCleanup(() => platform.restore())
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener')
+  await pressButton('Search the transcript')
+  const [, handleBack] = addEventListener.mock.lastCall
+
+  await act(async () => expect(handleBack()).toBe(true))
+
+  expect(screen.queryByRole('searchbox')).toBeNull()
 })
 
 test('a wide panel shows both transcripts', async () => {

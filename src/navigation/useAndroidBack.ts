@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useEffectEvent } from 'react'
+import { BackHandler, Platform } from 'react-native'
+
+/** While the caller is mounted and focused, Android's Back calls `onBack` instead of navigating. */
+export function useAndroidBack(onBack: () => void): void {
+  const isFocused = useIsFocused()
+  const handleBack = useEffectEvent(onBack)
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused) return
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBack()
+        return true
+      }
+    )
+    return () => subscription.remove()
+  }, [isFocused])
+}
