@@ -11,7 +11,9 @@ interface ListRowProps {
   /** Shown at the end, or below the label when both do not fit. */
   value?: string
   icon?: IconName
-  /** Defaults to a chevron on a row that can be pressed. */
+  /** Makes the row one of a set of choices; the chosen one has a check mark. */
+  isSelected?: boolean
+  /** Defaults to a chevron on a row that can be pressed and is no choice. */
   trailingIcon?: IconName | null
   onPress?(): void
   isDestructive?: boolean
@@ -24,12 +26,13 @@ export function ListRow({
   value,
   icon,
   onPress,
-  trailingIcon = onPress ? 'chevron-right' : null,
+  isSelected,
+  trailingIcon = onPress && isSelected === undefined ? 'chevron-right' : null,
   isDestructive = false,
   isLoading = false,
 }: ListRowProps): ReactElement {
   const styles = useStyles()
-  const { status, text } = useTheme()
+  const { accent, status, text } = useTheme()
   const destructiveColor = isDestructive ? status.error.text : undefined
   const accessibilityLabel = joinLabels(label, description, value)
   const content = (
@@ -37,7 +40,10 @@ export function ListRow({
       {icon && <Icon name={icon} color={destructiveColor ?? text.muted} />}
       <View style={styles.text}>
         <View style={styles.shrinkable}>
-          <Typography color={destructiveColor ?? text.title}>
+          <Typography
+            variant={isSelected ? 'bodyStrong' : 'body'}
+            color={destructiveColor ?? text.title}
+          >
             {label}
           </Typography>
           {!!description && (
@@ -52,6 +58,7 @@ export function ListRow({
           </Typography>
         )}
       </View>
+      {isSelected && <Icon name="check" color={accent.solid} />}
       {isLoading && <ActivityIndicator aria-hidden color={text.muted} />}
       {!isLoading && trailingIcon && (
         <View style={styles.trailingIcon}>
@@ -70,7 +77,8 @@ export function ListRow({
   }
   return (
     <Pressable
-      role="button"
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isLoading}

@@ -1,18 +1,18 @@
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, View } from 'react-native'
+import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { ListGroup } from '@/components/ListGroup'
+import { ListRow } from '@/components/ListRow'
 import { Notice } from '@/components/Notice'
 import { Sheet } from '@/components/Sheet'
+import { Spinner } from '@/components/Spinner'
 import { useToast } from '@/components/Toast'
 import { useAppStores } from '@/features/appStoresContext'
 import { matchLanguage } from '@/features/transcription/languages'
 import { useCloseScreen } from '@/navigation/useCloseScreen'
 import { useStepMessage } from '@/screens/speechModel/useStepMessage'
-import { useTheme } from '@/theme'
 import { getLanguageName } from './languageNames'
-import { LanguageRow } from './LanguageRow'
 
 function LanguageList({ tags }: { tags: string[] }): ReactElement {
   const { t, i18n } = useTranslation(['transcript', 'errors'])
@@ -24,9 +24,11 @@ function LanguageList({ tags }: { tags: string[] }): ReactElement {
   const closeScreen = useCloseScreen()
   const showToast = useToast()
   const deviceTag = matchLanguage(services.device.languageTags, tags)
+  // On Hermes, `localeCompare` builds a native collator for every comparison.
+  const collator = new Intl.Collator(i18n.language)
   const languages = tags
     .map((tag) => ({ tag, name: getLanguageName(tag, i18n.language) }))
-    .sort((a, b) => a.name.localeCompare(b.name))
+    .sort((a, b) => collator.compare(a.name, b.name))
 
   function selectLanguage(tag: string | null): void {
     transcription.setup
@@ -38,17 +40,17 @@ function LanguageList({ tags }: { tags: string[] }): ReactElement {
     <View role="radiogroup" aria-label={t('language.title')}>
       <ListGroup>
         {deviceTag && (
-          <LanguageRow
-            name={t('language.automatic')}
+          <ListRow
+            label={t('language.automatic')}
             description={getLanguageName(deviceTag, i18n.language)}
             isSelected={selectedTag === null}
             onPress={() => selectLanguage(null)}
           />
         )}
         {languages.map(({ tag, name }) => (
-          <LanguageRow
+          <ListRow
             key={tag}
-            name={name}
+            label={name}
             isSelected={tag === selectedTag}
             onPress={() => selectLanguage(tag)}
           />
@@ -60,7 +62,6 @@ function LanguageList({ tags }: { tags: string[] }): ReactElement {
 
 export function LanguageScreen(): ReactElement {
   const { t } = useTranslation('transcript')
-  const theme = useTheme()
   const unsupportedMessage = useStepMessage('unsupported_device')
   const { setup } = useAppStores().transcription
   const { supportedLanguages, step } = useStore(setup.store)
@@ -75,7 +76,7 @@ export function LanguageScreen(): ReactElement {
     if (supportedLanguages) return <Notice message={unsupportedMessage} />
     if (step === 'check_failed')
       return <Notice tone="error" message={t('setup.check_failed.message')} />
-    return <ActivityIndicator color={theme.text.muted} />
+    return <Spinner label={t('language.loading')} />
   }
 
   return (

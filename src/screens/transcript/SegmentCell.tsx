@@ -4,7 +4,7 @@ import { Pressable, Text } from 'react-native'
 import { Typography } from '@/components/Typography'
 import { useAppStores } from '@/features/appStoresContext'
 import type { Segment } from '@/features/transcription/transcript'
-import { useFormatters } from '@/i18n'
+import { joinLabels, useFormatters } from '@/i18n'
 import {
   createStyles,
   fonts,
@@ -59,17 +59,17 @@ export function SegmentCell({
     .filter(({ kind }) => kind === 'difference' || kind === 'currentDifference')
     .map(({ start, end }) => text.slice(start, end))
     .join(', ')
-  const label = [
+  const label = joinLabels(
     columnName,
     formatSpokenDuration(startSec),
     text,
-    differingWords && t('segmentDifferences', { words: differingWords }),
-  ]
+    differingWords && t('segmentDifferences', { words: differingWords })
+  )
 
   return (
     <Pressable
       role="button"
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={label}
       aria-selected={isCurrent}
       accessibilityHint={t('segmentHint')}
       onPress={() => player.seekTo(startSec)}

@@ -73,6 +73,7 @@ export const transcript = {
     label: 'Language',
     choose: 'Choose',
     change: 'Language: {{language}}',
+    loading: 'Loading languages',
     automatic: 'Same as the device',
   },
   setup: {

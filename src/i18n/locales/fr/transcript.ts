@@ -81,6 +81,7 @@ export const transcript: Translation<typeof english> = {
     label: 'Langue',
     choose: 'Choisir',
     change: 'Langue\u00a0: {{language}}',
+    loading: 'Chargement des langues',
     automatic: 'Celle de l’appareil',
   },
   setup: {
