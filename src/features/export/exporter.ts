@@ -9,11 +9,21 @@ import { createExportUri, deleteAllExports, deleteExport } from './exportFiles'
 import { getExportedVersion, isFormatLocked } from './exportRules'
 import { createSharedExports } from './sharedExports'
 
+// Hermes has it, but React Native's types do not declare it.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array }
+
 export interface ExportOptions {
   format: ExportFormat
   normalizeLoudness: boolean
   /** Defaults to Cleaned, or to Original while there is no cleanup. */
   audioVersion?: AudioVersion
+}
+
+export interface TextFile {
+  title: string
+  extension: string
+  mimeType: string
+  text: string
 }
 
 export type ExportResult =
@@ -29,6 +39,8 @@ export interface Exporter {
     options: ExportOptions
   ): Promise<ExportResult>
   cancelExport(recordingId: string): Promise<void>
+  /** Writes the text as UTF-8 and shares it. A failure leaves no file. */
+  exportText(recordingId: string, file: TextFile): Promise<void>
   /** Deletes the exports of earlier launches. Never rejects. */
   deleteOldExports(): Promise<void>
 }
@@ -122,6 +134,17 @@ export function createExporter(core: CoreStores): Exporter {
     },
 
     cancelExport: (id) => jobs.cancelJobs(id, 'export'),
+
+    async exportText(id, { title, extension, mimeType, text }) {
+      const uri = createExportUri(fileStorage, title, extension)
+      try {
+        await fileStorage.writeBytes(uri, 0, new TextEncoder().encode(text))
+      } catch (error) {
+        await deleteExport(fileStorage, uri)
+        throw error
+      }
+      await shareExport(id, { uri, mimeType })
+    },
 
     deleteOldExports: () => deleteAllExports(fileStorage),
   }

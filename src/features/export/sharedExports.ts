@@ -11,7 +11,7 @@ interface SharedExport {
   sharedAtMs: number
 }
 
-/** The audio files shared since launch. Each is deleted with its recording. */
+/** The files shared since launch. Each is deleted with its recording. */
 export interface SharedExports {
   addExport(recordingId: string, uri: string): Promise<void>
   /**

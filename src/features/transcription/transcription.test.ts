@@ -86,7 +86,13 @@ test('acceptance 8: the SRT export parses and starts with the first segment', as
   const { app, services, recordingId } = await launchWithRecording()
   const { segments } = (await transcribeRecording(app, recordingId)).finished!
 
-  await shareTranscript(services, 'Café notes', segments, 'srt')
+  await shareTranscript(
+    app.exporter,
+    recordingId,
+    'Café notes',
+    segments,
+    'srt'
+  )
 
   const cues = parseSrt(readSharedText(services))
   expect(cues).toHaveLength(segments.length)

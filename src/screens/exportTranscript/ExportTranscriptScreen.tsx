@@ -32,7 +32,7 @@ export function ExportTranscriptScreen({
 }: ExportTranscriptScreenProps): ReactElement {
   const { recordingId, version } = route.params
   const { t, i18n } = useTranslation(['transcript', 'common'])
-  const { services } = useAppStores()
+  const { exporter } = useAppStores()
   const { formatTitle } = useFormatters()
   const closeScreen = useCloseScreen()
   const getFailureMessage = useFailureMessage()
@@ -49,7 +49,8 @@ export function ExportTranscriptScreen({
     setFailure(null)
     try {
       await shareTranscript(
-        services,
+        exporter,
+        recordingId,
         `${title} (${versionName})`,
         transcript.segments,
         format
