@@ -18,10 +18,24 @@ import type {
   WakeLock,
 } from '@/services/system'
 
+/**
+ * On iOS a cancelled share resolves while its sheet is still closing, and
+ * dismissing the screen beneath it during that transition can freeze the UI.
+ */
+const SHARE_SHEET_DISMISSAL_MS = 600
+
 export function createShareSheet(): ShareSheet {
   return {
     async shareFile({ uri, mimeType }) {
-      await Share.open({ url: uri, type: mimeType, failOnCancel: false })
+      const { success } = await Share.open({
+        url: uri,
+        type: mimeType,
+        failOnCancel: false,
+      })
+      if (success || Platform.OS !== 'ios') return
+      await new Promise<void>((resolve) =>
+        setTimeout(resolve, SHARE_SHEET_DISMISSAL_MS)
+      )
     },
   }
 }
