@@ -26,6 +26,7 @@ export default defineConfig({
       testMatch: '*.screenshots.ts',
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'timings', testMatch: '*.timings.ts', timeout: 3_600_000 },
   ],
   webServer: {
     command: `npm run dev -- --port ${PORT} --strictPort`,
