@@ -8,10 +8,8 @@ import { splitFrames } from '../framing'
 import type { DenoisedRange } from './denoiseRange'
 import { computeSpeechLossDb } from '../levels/speechLoss'
 
-/** Close voices lose under 1 dB, distant ones 2.5 to 7 dB. */
-const BLEND_START_LOSS_DB = 2
-const BLEND_FULL_LOSS_DB = 3
-const MAX_SPECTRAL_WEIGHT = 0.5
+/** Close voices lose under 1 dB, distant ones 2.5 dB or more. */
+const MAX_SPEECH_LOSS_DB = 2
 /** A chunk that kept less of its power than this held only noise. */
 const MIN_KEPT_FRACTION = 10 ** (-12 / 10)
 const BLOCK_SAMPLE_COUNT = 1 << 18
@@ -22,7 +20,7 @@ function getSum(values: Float32Array): number {
   return sum
 }
 
-/** Returns the share, from 0 to `MAX_SPECTRAL_WEIGHT`, of the spectral result. */
+/** Returns the share of the spectral result that limits the speech loss. */
 export async function getSpectralWeight(
   runtime: InferenceRuntime,
   { denoisedPowers, originalPowers }: Omit<DenoisedRange, 'samples'>
@@ -34,9 +32,9 @@ export async function getSpectralWeight(
     denoisedPowers,
     originalPowers
   )
-  const ramp =
-    (lossDb - BLEND_START_LOSS_DB) / (BLEND_FULL_LOSS_DB - BLEND_START_LOSS_DB)
-  return MAX_SPECTRAL_WEIGHT * Math.max(0, Math.min(ramp, 1))
+  if (lossDb <= MAX_SPEECH_LOSS_DB) return 0
+  const keptGain = 10 ** (-lossDb / 20)
+  return (10 ** (-MAX_SPEECH_LOSS_DB / 20) - keptGain) / (1 - keptGain)
 }
 
 /** Moves `samples` toward `target` by `weight`, in place. */
