@@ -1,33 +1,25 @@
 import { wrap } from 'comlink'
-import pLimit from 'p-limit'
 import type { InferenceRuntime } from '@/services/inferenceRuntime'
+import { createWorkerPool } from '../workerPool'
 
 /** Set by vite.config.mts. */
 declare const HAS_NEURAL_MODEL: boolean
 
-/** With two, playback never waits for a cleaning job's long run. */
-const WORKER_COUNT = 2
+const THREAD_COUNT = 2
+
+function startWorker(): InferenceRuntime['runGraph'] {
+  const worker = new Worker(new URL('./inferenceWorker.ts', import.meta.url), {
+    type: 'module',
+  })
+  return wrap<InferenceRuntime['runGraph']>(worker)
+}
 
 export function createBrowserInferenceRuntime(): InferenceRuntime {
-  const idleWorkers = Array.from({ length: WORKER_COUNT }, () =>
-    wrap<InferenceRuntime['runGraph']>(
-      new Worker(new URL('./inferenceWorker.ts', import.meta.url), {
-        type: 'module',
-      })
-    )
-  )
-  const limitConcurrency = pLimit(WORKER_COUNT)
-
+  // With one worker more, playback never waits for a cleaning job's long run.
+  const workers = Array.from({ length: THREAD_COUNT + 1 }, startWorker)
   return {
     hasNeuralModel: HAS_NEURAL_MODEL,
-    runGraph: (graphName, inputs) =>
-      limitConcurrency(async () => {
-        const [runInWorker] = idleWorkers.splice(0, 1)
-        try {
-          return await runInWorker(graphName, inputs)
-        } finally {
-          idleWorkers.unshift(runInWorker)
-        }
-      }),
+    threadCount: THREAD_COUNT,
+    runGraph: createWorkerPool(workers),
   }
 }

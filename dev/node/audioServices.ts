@@ -1,20 +1,17 @@
+import type { InferenceRuntime } from '@/services/inferenceRuntime'
 import type { AudioServices } from '@/services/services'
 import { createAacEncoder } from '../aacEncoder'
 import { createFfmpegDecoder } from './ffmpegDecoder'
 import { createNodeFileStorage } from './fileStorage'
-import {
-  createNodeInferenceRuntime,
-  type NodeInferenceOptions,
-} from './inferenceRuntime'
 
 export function createNodeAudioServices(
   rootDirectory: string,
-  inferenceOptions: NodeInferenceOptions
+  inferenceRuntime: InferenceRuntime
 ): AudioServices {
   const fileStorage = createNodeFileStorage(rootDirectory)
   return {
     fileStorage,
-    inferenceRuntime: createNodeInferenceRuntime(inferenceOptions),
+    inferenceRuntime,
     platformDecoder: createFfmpegDecoder(),
     aacEncoder: createAacEncoder(fileStorage),
   }

@@ -8,23 +8,20 @@ import type { InferenceRuntime } from '@/services/inferenceRuntime'
 export interface NodeInferenceOptions {
   readGraph(graphName: string): Uint8Array
   hasNeuralModel: boolean
-  threadCount: number
 }
 
+/** Runs graphs on the calling thread, as onnxruntime-node does. */
 export function createNodeInferenceRuntime({
   readGraph,
   hasNeuralModel,
-  threadCount,
 }: NodeInferenceOptions): InferenceRuntime {
   return {
     hasNeuralModel,
+    threadCount: 1,
     runGraph: createGraphRunner({
       Tensor,
       createSession: (graphName) =>
-        InferenceSession.create(readGraph(graphName), {
-          ...SESSION_OPTIONS,
-          intraOpNumThreads: threadCount,
-        }),
+        InferenceSession.create(readGraph(graphName), SESSION_OPTIONS),
     }),
   }
 }

@@ -1,23 +1,23 @@
-import { existsSync, readFileSync } from 'node:fs'
-import { join } from 'node:path'
 import { createAppStores, type AppStores } from '@/features/appStores'
 import type { Services } from '@/services/services'
-import { GRAPH_DIRECTORY } from '../../model/outputDirectory'
 import { createFakeServices } from '../fakes/fakeServices'
 import { createNodeAudioServices } from './audioServices'
+import { getBuiltGraphs } from './builtGraphs'
+import { createNodeInferenceRuntime } from './inferenceRuntime'
+import { createWorkerInferenceRuntime } from './workerInferenceRuntime'
 
 /** Returns services on the graphs of `npm run build:model`. */
 export function createNodeServices(
   rootDirectory: string,
   threadCount: number
 ): Services {
+  const inferenceRuntime =
+    threadCount === 1
+      ? createNodeInferenceRuntime(getBuiltGraphs())
+      : createWorkerInferenceRuntime(threadCount)
   return {
     ...createFakeServices(),
-    ...createNodeAudioServices(rootDirectory, {
-      readGraph: (name) => readFileSync(join(GRAPH_DIRECTORY, `${name}.onnx`)),
-      hasNeuralModel: existsSync(join(GRAPH_DIRECTORY, 'neural.onnx')),
-      threadCount,
-    }),
+    ...createNodeAudioServices(rootDirectory, inferenceRuntime),
   }
 }
 

@@ -15,7 +15,6 @@ async function convertSamples(values: number[], sampleFormat: SampleFormat) {
   const runtime = createNodeInferenceRuntime({
     readGraph: (graphName) => builder.serialize(graphName),
     hasNeuralModel: false,
-    threadCount: 1,
   })
   const { samples } = await runtime.runGraph('convert', {
     floats: { data: Float32Array.from(values), dims: [values.length] },

@@ -14,7 +14,7 @@ export interface FrameRange {
   frameCount: number
 }
 
-const SAMPLE_ARRAYS = { int16: Int16Array, float32: Float32Array }
+export const SAMPLE_ARRAYS = { int16: Int16Array, float32: Float32Array }
 
 export function getBytesPerFrame(format: PcmFormat): number {
   return (

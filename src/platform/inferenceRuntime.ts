@@ -11,7 +11,7 @@ import {
 } from '@/services/createGraphRunner'
 import type { InferenceRuntime } from '@/services/inferenceRuntime'
 
-/** Most phones have two fast cores. A slow third one would delay each operator. */
+/** Most phones have two fast cores. Each `run()` starts a thread of its own. */
 const THREAD_COUNT = 2
 
 /** Graphs load by path, because loading from bytes drops the session options. */
@@ -30,13 +30,11 @@ export function createInferenceRuntime(): InferenceRuntime {
   return {
     // The Xcode and Gradle builds fail without neural.onnx.
     hasNeuralModel: true,
+    threadCount: THREAD_COUNT,
     runGraph: createGraphRunner({
       Tensor,
       createSession: async (graphName) =>
-        InferenceSession.create(await getGraphPath(graphName), {
-          ...SESSION_OPTIONS,
-          intraOpNumThreads: THREAD_COUNT,
-        }),
+        InferenceSession.create(await getGraphPath(graphName), SESSION_OPTIONS),
     }),
   }
 }

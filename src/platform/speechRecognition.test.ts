@@ -63,12 +63,10 @@ test('continues where a session stopped reading', async () => {
 
 describe('after a session that read 8 s of 10 s', () => {
   async function getSecondSessionStartMs(firstRuns) {
-    const runSession = jest
-      .fn(recognizeAll)
-      .mockResolvedValueOnce({
-        runs: firstRuns,
-        readSampleCount: 8 * SAMPLE_RATE,
-      })
+    const runSession = jest.fn(recognizeAll).mockResolvedValueOnce({
+      runs: firstRuns,
+      readSampleCount: 8 * SAMPLE_RATE,
+    })
     const pcmChunk = new Int16Array(10 * SAMPLE_RATE)
     await setUpRecognizer(runSession).runTranscription(pcmChunk)
     const [pcm] = runSession.mock.calls[1]

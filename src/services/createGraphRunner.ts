@@ -7,6 +7,8 @@ import type { InferenceRuntime, TensorData } from './inferenceRuntime'
 
 /** For the phone and for Node, so that benchmarks measure what ships. */
 export const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+  // A GRU step is too small to split, so whole runs overlap instead.
+  intraOpNumThreads: 1,
   // The GRU steps allocate many small tensors, which the arena serves faster.
   enableCpuMemArena: true,
   // A pattern is cached per input shape, and shapes vary with the recording.

@@ -17,6 +17,8 @@ export type TensorMap = Record<string, Tensor>
 export interface InferenceRuntime {
   /** False when the build had no model archive, as a preview may not. */
   hasNeuralModel: boolean
+  /** How many runs can usefully overlap. Each uses one thread. */
+  threadCount: number
   /** Loads `<graphName>.onnx` on first use. Inputs stay valid and unchanged. */
   runGraph(graphName: string, inputs: TensorMap): Promise<TensorMap>
 }

@@ -5,18 +5,13 @@ import { buildWeightlessGraphs } from '../../model/weightlessGraphs'
 import { createTemporaryDirectory } from './temporaryDirectory'
 
 const graphs = buildWeightlessGraphs()
-const inferenceOptions = {
+// The tests of one file share the sessions, which hold no state.
+const inferenceRuntime = createNodeInferenceRuntime({
   readGraph: (graphName: string) => graphs[graphName],
   hasNeuralModel: false,
-  threadCount: 1,
-}
-// The tests of one file share the sessions, which hold no state.
-const inferenceRuntime = createNodeInferenceRuntime(inferenceOptions)
+})
 
 /** Returns real audio services on temporary storage, without the neural model. */
 export function createTestAudioServices(): AudioServices {
-  return {
-    ...createNodeAudioServices(createTemporaryDirectory(), inferenceOptions),
-    inferenceRuntime,
-  }
+  return createNodeAudioServices(createTemporaryDirectory(), inferenceRuntime)
 }

@@ -45,7 +45,6 @@ export function createNeuralRuntime(
   return createNodeInferenceRuntime({
     readGraph: (graphName) => graphs[graphName],
     hasNeuralModel: true,
-    threadCount: 1,
   })
 }
 

@@ -1,10 +1,9 @@
 import type { PcmSamples } from '@/services/audioCodecs'
 import { throwIfCancelled, type TaskOptions } from '@/services/cancellation'
 import type { AudioServices } from '@/services/services'
-import type { FrameRange, PcmFile } from '../pcm'
+import { SAMPLE_ARRAYS, type FrameRange, type PcmFile } from '../pcm'
 import type { MethodDriver } from './denoiseMethod'
 import {
-  getArrayType,
   getWindowPowers,
   readExcerpt,
   splitHops,
@@ -87,7 +86,7 @@ export async function denoiseRange(
     hopFrameCount
   )
 
-  const SampleArray = getArrayType(original.format)
+  const SampleArray = SAMPLE_ARRAYS[original.format.sampleFormat]
   const output = new SampleArray(rangeHopCount * hopFrameCount * channelCount)
   const startHop = countHopsBefore(excerpt, leadInHopCount)
   const hopCount =

@@ -32,6 +32,27 @@ describe.each(DENOISE_METHODS)('the %s method', (method) => {
     )
   })
 
+  test('gives the same result on two threads as on one', async () => {
+    const samples = synthesizeSpeech({ durationSec: 63 })
+      .fill(0, 0, 28 * 8000)
+      .fill(0, 32 * 8000, 58 * 8000)
+    const { services, original, chunks } = await importSamples(samples)
+    async function denoiseChunks(threadCount: number) {
+      const runtime = { ...inferenceRuntime, threadCount }
+      const denoiser = createDenoiser(
+        { ...services, inferenceRuntime: runtime },
+        method,
+        original
+      )
+      const results = []
+      for (const chunk of chunks)
+        results.push(await denoiser.denoiseChunk(chunk, TASK_OPTIONS))
+      return results
+    }
+
+    expect(await denoiseChunks(2)).toEqual(await denoiseChunks(1))
+  })
+
   test('returns digital silence unchanged', async () => {
     const { services, original, chunks } = await importSamples(
       new Float32Array(8000)

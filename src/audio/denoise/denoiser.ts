@@ -3,17 +3,19 @@ import type { TaskOptions } from '@/services/cancellation'
 import type { AudioServices } from '@/services/services'
 import type { DenoiseMethod } from '../cleanupSettings'
 import { getHopFrameCount, planChunks } from '../framing'
-import type { FrameRange, PcmFile } from '../pcm'
+import type { FrameRange } from '../pcm'
 import type { MeasuredPcmFile } from '../recordingAudio'
-import { denoiseRange } from './denoiseRange'
-import { blendSamples, getSpectralWeight } from './distantVoice'
-import { createNeuralDriver } from './neuralDriver'
-import { createSpectralDriver } from './spectralDriver'
+import {
+  RANGE_DENOISER_FACTORIES,
+  withoutProgress,
+  type RangeDenoiser,
+} from './rangeDenoisers'
 
 export interface Denoiser {
   /**
    * Returns `chunk` denoised, in the original's sample format. The result
    * depends only on the original and `chunk`, so a job can resume at any chunk.
+   * With several threads, the chunks that follow are started too.
    */
   denoiseChunk(chunk: FrameRange, options: TaskOptions): Promise<PcmSamples>
 }
@@ -22,58 +24,6 @@ export interface Denoiser {
 interface Overlap {
   startFrame: number
   samples: PcmSamples
-}
-
-type RangeDenoiser = (
-  range: FrameRange,
-  options: TaskOptions
-) => Promise<PcmSamples>
-
-/** For work that the reported progress does not include. */
-function withoutProgress({ signal }: TaskOptions): TaskOptions {
-  return { signal, onProgress: () => undefined }
-}
-
-function createSpectralDenoiser(
-  services: AudioServices,
-  original: PcmFile
-): RangeDenoiser {
-  const driver = createSpectralDriver(
-    services.inferenceRuntime,
-    original.format.sampleRate
-  )
-  return async (range, options) =>
-    (await denoiseRange(services, driver, original, range, options)).samples
-}
-
-function createNeuralDenoiser(
-  services: AudioServices,
-  original: PcmFile
-): RangeDenoiser {
-  const runtime = services.inferenceRuntime
-  const driver = createNeuralDriver(runtime, original.format.sampleRate)
-  let denoiseSpectrally: RangeDenoiser | undefined
-  return async (range, options) => {
-    const { samples, ...powers } = await denoiseRange(
-      services,
-      driver,
-      original,
-      range,
-      options
-    )
-    const spectralWeight = await getSpectralWeight(runtime, powers)
-    if (spectralWeight > 0) {
-      denoiseSpectrally ??= createSpectralDenoiser(services, original)
-      const spectral = await denoiseSpectrally(range, withoutProgress(options))
-      await blendSamples(runtime, samples, spectral, spectralWeight)
-    }
-    return samples
-  }
-}
-
-const RANGE_DENOISER_FACTORIES = {
-  neural: createNeuralDenoiser,
-  spectral: createSpectralDenoiser,
 }
 
 /** Fades the start of `samples` in, and `overlap` out. */
@@ -95,10 +45,14 @@ export function createDenoiser(
   original: MeasuredPcmFile
 ): Denoiser {
   const { sampleRate, channelCount } = original.format
-  const denoiseFrames = RANGE_DENOISER_FACTORIES[method](services, original)
+  const chunks = planChunks(original.frameCount, sampleRate)
+  const lookaheadCount = services.inferenceRuntime.threadCount - 1
+  // Each has scratch arrays, and so serves one chunk at a time.
+  const idleDenoisers: RangeDenoiser[] = []
+  const resultsByStartFrame = new Map<number, Promise<PcmSamples>>()
   let lastOverlap: Overlap | undefined
 
-  /** Denoises `chunk` and 10 ms more, which it keeps as `lastOverlap`. */
+  /** Denoises `chunk` and the 10 ms after it. */
   async function denoiseWithOverlap(
     { startFrame, frameCount }: FrameRange,
     options: TaskOptions
@@ -107,13 +61,28 @@ export function createDenoiser(
       frameCount + getHopFrameCount(sampleRate),
       original.frameCount - startFrame
     )
+    const denoiseFrames =
+      idleDenoisers.pop() ??
+      RANGE_DENOISER_FACTORIES[method](services, original)
     const range = { startFrame, frameCount: extendedFrameCount }
     const samples = await denoiseFrames(range, options)
-    lastOverlap = {
-      startFrame: startFrame + frameCount,
-      samples: samples.slice(frameCount * channelCount),
+    idleDenoisers.push(denoiseFrames)
+    return samples
+  }
+
+  function startNextChunks(chunk: FrameRange, options: TaskOptions): void {
+    const nextChunks = chunks
+      .filter(
+        ({ startFrame }) => startFrame >= chunk.startFrame + chunk.frameCount
+      )
+      .slice(0, lookaheadCount)
+    for (const nextChunk of nextChunks) {
+      if (resultsByStartFrame.has(nextChunk.startFrame)) continue
+      const result = denoiseWithOverlap(nextChunk, withoutProgress(options))
+      resultsByStartFrame.set(nextChunk.startFrame, result)
+      // Its error is thrown when that chunk is asked for, if it ever is.
+      result.catch(() => undefined)
     }
-    return samples.subarray(0, frameCount * channelCount)
   }
 
   /** After a resume, this denoises the previous chunk again. */
@@ -122,19 +91,33 @@ export function createDenoiser(
     options: TaskOptions
   ): Promise<PcmSamples | undefined> {
     if (startFrame === 0) return undefined
-    if (lastOverlap?.startFrame !== startFrame) {
-      const previousChunk = planChunks(startFrame, sampleRate).slice(-1)[0]
-      await denoiseWithOverlap(previousChunk, withoutProgress(options))
-    }
-    return lastOverlap?.samples
+    if (lastOverlap?.startFrame === startFrame) return lastOverlap.samples
+    const previousChunk = planChunks(startFrame, sampleRate).slice(-1)[0]
+    const samples = await denoiseWithOverlap(
+      previousChunk,
+      withoutProgress(options)
+    )
+    return samples.slice(previousChunk.frameCount * channelCount)
   }
 
   return {
     async denoiseChunk(chunk, options) {
-      const overlap = await getOverlap(chunk.startFrame, options)
-      const samples = await denoiseWithOverlap(chunk, options)
+      const { startFrame, frameCount } = chunk
+      const overlap = await getOverlap(startFrame, options)
+      const result =
+        resultsByStartFrame.get(startFrame) ??
+        denoiseWithOverlap(chunk, options)
+      resultsByStartFrame.delete(startFrame)
+      startNextChunks(chunk, options)
+
+      const samples = await result
+      const sampleCount = frameCount * channelCount
+      lastOverlap = {
+        startFrame: startFrame + frameCount,
+        samples: samples.slice(sampleCount),
+      }
       if (overlap) crossfade(overlap, samples, channelCount)
-      return samples
+      return samples.subarray(0, sampleCount)
     },
   }
 }

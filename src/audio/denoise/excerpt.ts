@@ -2,7 +2,12 @@ import type { PcmFormat, PcmSamples } from '@/services/audioCodecs'
 import type { InferenceRuntime, TensorMap } from '@/services/inferenceRuntime'
 import type { AudioServices } from '@/services/services'
 import { splitFrames } from '../framing'
-import { readPcmFrames, type FrameRange, type PcmFile } from '../pcm'
+import {
+  readPcmFrames,
+  SAMPLE_ARRAYS,
+  type FrameRange,
+  type PcmFile,
+} from '../pcm'
 import { createScratchArray, type ScratchArray } from './scratchArray'
 
 /** A block of this many samples keeps a graph's tensors in the CPU cache. */
@@ -40,12 +45,6 @@ export interface Excerpt extends Hops {
   covariance: Float32Array
 }
 
-export function getArrayType(
-  format: PcmFormat
-): new (length: number) => PcmSamples {
-  return format.sampleFormat === 'int16' ? Int16Array : Float32Array
-}
-
 export function createHops(
   format: PcmFormat,
   samples: PcmSamples,
@@ -57,7 +56,9 @@ export function createHops(
     hopCount: Math.ceil(samples.length / format.channelCount / hopFrameCount),
     samples,
     dcOffsets: new Float32Array(format.channelCount),
-    getScratch: createScratchArray(getArrayType(format)),
+    getScratch: createScratchArray<PcmSamples>(
+      SAMPLE_ARRAYS[format.sampleFormat]
+    ),
   }
 }
 

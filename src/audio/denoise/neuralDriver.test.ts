@@ -24,6 +24,7 @@ function createGainModel(gain: number): InferenceRuntime {
   })
   return {
     hasNeuralModel: true,
+    threadCount: 1,
     async runGraph(graphName, inputs) {
       if (graphName !== 'neural') return randomModel.runGraph(graphName, inputs)
       const [segmentCount, rowCount] = inputs.features.dims
