@@ -16,7 +16,7 @@ const optionsSchema = z.object({
   format: z.enum(['wav', 'aiff', 'm4a']).default('wav'),
   'audio-version': z.enum(AUDIO_VERSIONS).default('cleaned'),
   force: z.boolean().default(false),
-  threads: z.coerce.number().int().positive().default(2),
+  threads: z.coerce.number().int().positive().default(1),
 })
 
 export type DenoiseOptions = z.infer<typeof optionsSchema>
